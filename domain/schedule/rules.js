@@ -5,7 +5,11 @@ const PRE_EMERGENT = {
   advisesHerbicide: true,
   reminder: true,
 };
-const POST_EMERGENT = { category: 'weedControl', treatment: 'postEmergent', advisesHerbicide: true };
+const POST_EMERGENT = {
+  category: 'weedControl',
+  treatment: 'postEmergent',
+  advisesHerbicide: true,
+};
 
 /**
  * Standard tasks by rule id. `reminder` marks the time-critical ones. A routine rule is a habit

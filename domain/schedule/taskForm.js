@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import { isCompleted } from './occurrences';
+import { createTask, FULL_MONTH_WINDOW, isHerbicideTreatment, taskSchema } from './task';
+
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 2000;
+
+/** Treatments that a category can have; the first is its default. Other categories have none. */
+export const CATEGORY_TREATMENTS = {
+  fertilizing: ['nitrogen', null],
+  weedControl: [null, 'preEmergent', 'postEmergent'],
+  seeding: ['seeding'],
+};
+
+export const taskFormSchema = taskSchema
+  .pick({ category: true, treatment: true, month: true, dueDate: true, reminder: true })
+  .extend({
+    title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
+    notes: z.string().trim().max(MAX_NOTES_LENGTH),
+  });
+
+export function getDefaultTreatment(category) {
+  return CATEGORY_TREATMENTS[category]?.[0] ?? null;
+}
+
+export function createCustomTask(values, id, now) {
+  return createTask({ ...values, id, source: 'custom', createdAt: now.toISOString() });
+}
+
+function getTreatmentChanges(task, { category, treatment }) {
+  if (category === task.category && treatment === task.treatment) return {};
+  return {
+    nitrogenGramsPerM2: null,
+    seedGramsPerM2: null,
+    advisesHerbicide: isHerbicideTreatment(treatment),
+  };
+}
+
+function getTimingChanges(task, { month, dueDate }, now) {
+  if (month === task.month && dueDate === task.dueDate) return {};
+  return { window: FULL_MONTH_WINDOW, year: null, createdAt: now.toISOString() };
+}
+
+/** A standard task becomes custom and keeps its id, so that regeneration does not add it again. */
+export function applyTaskForm(task, values, now) {
+  const editedTask = createTask({
+    ...task,
+    ...values,
+    ...getTreatmentChanges(task, values),
+    ...getTimingChanges(task, values, now),
+    source: task.source === 'standard' ? 'custom' : task.source,
+    ruleId: null,
+    mowing: null,
+  });
+  // An earlier year's completion would otherwise count for a task that now occurs once.
+  return isCompleted(task, now.getFullYear())
+    ? editedTask
+    : { ...editedTask, completedAt: null, completedYear: null };
+}
