@@ -1,0 +1,110 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { parseDayKey, toDayKey } from '../dates';
+import { getNitrogenLimits } from '../fertilizer/limits';
+import { isDormant } from '../schedule/growth';
+import { getDueWindow, listPendingOccurrences } from '../schedule/occurrences';
+
+// Feeds this close count as one month's nitrogen, also across the end of a month.
+const FEED_INTERVAL_DAYS = 21;
+const SEEDING_INTERVAL_DAYS = {
+  preEmergent: { beforeSeeding: 84, afterSeeding: 42 },
+  postEmergent: { beforeSeeding: 21, afterSeeding: 28 },
+};
+const ROUNDING_TOLERANCE_GRAMS_PER_M2 = 0.05;
+
+function createApplication(task, year) {
+  const isCompletedInYear = task.completedAt && (task.year ?? task.completedYear) === year;
+  const completedDay = isCompletedInYear && toDayKey(new Date(task.completedAt));
+  const { startDay, endDay } = completedDay
+    ? { startDay: completedDay, endDay: completedDay }
+    : getDueWindow(task, year);
+  return { task, start: parseDayKey(startDay), end: parseDayKey(endDay) };
+}
+
+function listOtherApplications(task, tasks, year) {
+  return tasks
+    .filter((other) => other.treatment !== null && other.id !== task.id)
+    .flatMap((other) => {
+      const years = other.year === null ? [year - 1, year, year + 1] : [other.year];
+      return years.map((applicationYear) => createApplication(other, applicationYear));
+    });
+}
+
+function isInSameFeedMonth(first, second) {
+  const startOffset = differenceInCalendarDays(first.start, second.start);
+  const endOffset = differenceInCalendarDays(first.end, second.end);
+  const isSameMonth =
+    first.start.getFullYear() === second.start.getFullYear() &&
+    first.start.getMonth() === second.start.getMonth();
+  return isSameMonth || Math.abs(startOffset + endOffset) / 2 < FEED_INTERVAL_DAYS;
+}
+
+// A southern growing season runs from July to June.
+function getSeasonYear({ start }, hemisphere) {
+  return start.getFullYear() + (hemisphere === 'south' && start.getMonth() >= 6 ? 1 : 0);
+}
+
+function findNitrogenConflicts(feed, others, profile) {
+  const { singleGramsPerM2, annualGramsPerM2 } = getNitrogenLimits(profile);
+  const otherFeeds = others.filter(({ task }) => task.treatment === 'nitrogen');
+  const seasonYear = getSeasonYear(feed, profile.hemisphere);
+
+  function checkTotal(type, limitGramsPerM2, isCounted) {
+    // A feed without an amount counts as a full dose.
+    const totalGramsPerM2 = [feed, ...otherFeeds.filter(isCounted)].reduce(
+      (sum, { task }) => sum + (task.nitrogenGramsPerM2 ?? singleGramsPerM2),
+      0,
+    );
+    const isExceeded = totalGramsPerM2 > limitGramsPerM2 + ROUNDING_TOLERANCE_GRAMS_PER_M2;
+    return isExceeded ? [{ type, totalGramsPerM2, limitGramsPerM2 }] : [];
+  }
+
+  return [
+    ...(isDormant(profile, feed.task.month) ? [{ type: 'dormantNitrogen' }] : []),
+    ...checkTotal('monthlyNitrogen', singleGramsPerM2, (other) => isInSameFeedMonth(feed, other)),
+    ...checkTotal(
+      'annualNitrogen',
+      annualGramsPerM2,
+      (other) => getSeasonYear(other, profile.hemisphere) === seasonYear,
+    ),
+  ];
+}
+
+function isHerbicideNearSeeding(herbicide, seeding) {
+  const intervalDays = SEEDING_INTERVAL_DAYS[herbicide.task.treatment];
+  return (
+    intervalDays !== undefined &&
+    seeding.task.treatment === 'seeding' &&
+    differenceInCalendarDays(seeding.start, herbicide.end) < intervalDays.beforeSeeding &&
+    differenceInCalendarDays(herbicide.start, seeding.end) < intervalDays.afterSeeding
+  );
+}
+
+function findSeedingConflicts(application, others) {
+  const other = others.find(
+    (candidate) =>
+      isHerbicideNearSeeding(application, candidate) ||
+      isHerbicideNearSeeding(candidate, application),
+  );
+  return other ? [{ type: 'seedingNearHerbicide', otherTask: other.task }] : [];
+}
+
+/**
+ * Checks the next occurrence of `task`, saved or draft, against the other `tasks` of any source.
+ *
+ * Returns a list of `{ type: 'dormantNitrogen' }`,
+ * `{ type: 'monthlyNitrogen' | 'annualNitrogen', totalGramsPerM2, limitGramsPerM2 }` and
+ * `{ type: 'seedingNearHerbicide', otherTask }`. `today` is a day key.
+ */
+export function findTaskConflicts({ task, tasks, profile, today }) {
+  if (task.treatment === null) return [];
+  const [occurrence] = listPendingOccurrences(task, today);
+  if (!occurrence) return [];
+
+  const application = createApplication(task, occurrence.year);
+  const others = listOtherApplications(task, tasks, occurrence.year);
+  return task.treatment === 'nitrogen'
+    ? findNitrogenConflicts(application, others, profile)
+    : findSeedingConflicts(application, others);
+}

@@ -1,0 +1,56 @@
+import { toDayKey } from '../dates';
+import { mentionsHerbicide } from '../herbicides';
+import { createTask, getNextYearOfMonth, isHerbicideTreatment } from '../schedule/task';
+
+export const MAX_PLAN_NOTES_LENGTH = 2000;
+export const MAX_PLAN_PHOTO_COUNT = 3;
+const MAX_PLAN_SCAN_COUNT = 5;
+
+/** Returns the results of the newest saved scans, each with the day of its scan. */
+export function listPlanScans(scans) {
+  return scans
+    .filter((scan) => scan.saved)
+    .sort((first, second) => new Date(second.createdAt) - new Date(first.createdAt))
+    .slice(0, MAX_PLAN_SCAN_COUNT)
+    .map((scan) => ({ ...scan.result, scannedOn: toDayKey(new Date(scan.createdAt)) }));
+}
+
+function normalizeTitle(title) {
+  return title.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+function isDuplicate(proposal, task) {
+  const isSameMonth = task.month === proposal.month && (task.year ?? proposal.year) === proposal.year;
+  return (
+    task.id === proposal.id ||
+    (isSameMonth && normalizeTitle(task.title) === normalizeTitle(proposal.title))
+  );
+}
+
+function createPersonalizedTask(planTask, herbicideTerms, now) {
+  const { title, notes, month, treatment } = planTask;
+  return createTask({
+    ...planTask,
+    // The id outlasts an edit of the title, so the same proposal is recognised afterwards too.
+    id: `personalized:${getNextYearOfMonth(month, now)}-${month}:${normalizeTitle(title)}`,
+    source: 'personalized',
+    advisesHerbicide:
+      isHerbicideTreatment(treatment) || mentionsHerbicide(`${title} ${notes}`, herbicideTerms),
+    createdAt: now.toISOString(),
+  });
+}
+
+/**
+ * Turns the tasks of a /plan response into proposals, earliest first, without those that `tasks`
+ * already holds and without herbicide treatments for a profile that avoids them.
+ */
+export function createPersonalizedTasks({ planTasks, tasks, profile, herbicideTerms, now }) {
+  return planTasks
+    .filter(({ treatment }) => !(profile.avoidHerbicides && isHerbicideTreatment(treatment)))
+    .map((planTask) => createPersonalizedTask(planTask, herbicideTerms, now))
+    .filter(
+      (proposal, index, proposals) =>
+        ![...tasks, ...proposals.slice(0, index)].some((task) => isDuplicate(proposal, task)),
+    )
+    .sort((first, second) => first.year - second.year || first.month - second.month);
+}

@@ -1,0 +1,134 @@
+import { addMonths } from 'date-fns/addMonths';
+
+import { addDaysToDayKey, parseDayKey, toDayKey } from '../dates';
+import { LIGHT_NITROGEN_GRAMS_PER_M2 } from '../fertilizer/limits';
+import { resolveLawn } from '../schedule/growth';
+import { isUnknownWarmZoneGrass } from '../schedule/substitutions';
+import { calculateAmendments, PH_PRODUCT_IDS } from '../soil/amendments';
+import { findDueDate, getMonthOfDay, isGrowthMonth } from './timing';
+
+/**
+ * One dated action that follows from a scan.
+ *
+ * @typedef {object} Step
+ * @property {string} key Unique within the scan, and stable when its values are corrected.
+ * @property {string} kind Selects the task's text.
+ * @property {'any' | 'mild' | 'growth' | 'feed'} season
+ * @property {object} fields Task fields; `planStep` adds `dueDate`.
+ */
+
+const LEAD_DAYS = 2;
+// A sprayed weed or a treated patch shows its response in two to three weeks.
+const FOLLOW_UP_DAYS = 21;
+const ANNUAL_LIFE_CYCLES = ['summerAnnual', 'winterAnnual'];
+
+const ISSUE_ACTIONS = {
+  drought: { season: 'any', fields: { category: 'watering' } },
+  compaction: { season: 'growth', fields: { category: 'aeration' } },
+  thatch: { season: 'growth', fields: { category: 'aeration' } },
+  moss: { season: 'growth', fields: { category: 'weedControl' } },
+  nutrient: {
+    season: 'feed',
+    fields: {
+      category: 'fertilizing',
+      treatment: 'nitrogen',
+      nitrogenGramsPerM2: LIGHT_NITROGEN_GRAMS_PER_M2,
+    },
+  },
+};
+const DEFAULT_ISSUE_ACTION = { season: 'any', fields: { category: 'other' } };
+
+function planStep(step, context, earliestDay = addDaysToDayKey(context.today, LEAD_DAYS)) {
+  return { ...step, fields: { ...step.fields, dueDate: findDueDate(step, earliestDay, context) } };
+}
+
+function planFollowUp(treatmentDay, context) {
+  const step = { key: 'followUp', kind: 'followUp', season: 'any', fields: { category: 'other' } };
+  return planStep(step, context, addDaysToDayKey(treatmentDay, FOLLOW_UP_DAYS));
+}
+
+function isSprayAdvisable({ weedClass, lifeCycle }, { profile, today }) {
+  const hasSafeSpray =
+    !isUnknownWarmZoneGrass(profile) && resolveLawn(profile).grass.herbicides.tolerated.length > 0;
+  // No selective spray removes a perennial grass from a lawn.
+  const isPerennialGrass = weedClass === 'grassy' && lifeCycle === 'perennial';
+  // An annual has died by the time that the next spraying season opens.
+  const isOutOfSeason =
+    ANNUAL_LIFE_CYCLES.includes(lifeCycle) && !isGrowthMonth(profile, getMonthOfDay(today));
+  return !profile.avoidHerbicides && hasSafeSpray && !isPerennialGrass && !isOutOfSeason;
+}
+
+function planWeedSteps({ result }, context) {
+  const planWeedStep = (kind, season, treatment = null) =>
+    planStep({ key: kind, kind, season, fields: { category: 'weedControl', treatment } }, context);
+  const removal = planWeedStep('removeWeed', 'any');
+  if (!isSprayAdvisable(result, context)) {
+    const prevention = planWeedStep('preventWeed', 'growth');
+    return [removal, prevention, planFollowUp(removal.fields.dueDate, context)];
+  }
+  const spray = planWeedStep('sprayWeed', 'growth', 'postEmergent');
+  return [removal, spray, planFollowUp(spray.fields.dueDate, context)];
+}
+
+function planHealthSteps({ result }, context) {
+  const steps = result.issues.map((issue, index) => {
+    const action = ISSUE_ACTIONS[issue.kind] ?? DEFAULT_ISSUE_ACTION;
+    const step = { ...action, key: `issue-${index}`, kind: 'treatIssue', issue };
+    return planStep(step, context, issue.severity === 'high' ? context.today : undefined);
+  });
+  if (steps.length === 0) return [];
+  const [firstTreatmentDay] = steps.map(({ fields }) => fields.dueDate).sort();
+  return [...steps, planFollowUp(firstTreatmentDay, context)];
+}
+
+function getProductAction(productId, nitrogenGramsPerM2) {
+  const fields = { category: 'fertilizing' };
+  if (productId === 'nitrogen') {
+    return { season: 'feed', fields: { ...fields, treatment: 'nitrogen', nitrogenGramsPerM2 } };
+  }
+  return { season: PH_PRODUCT_IDS.includes(productId) ? 'mild' : 'growth', fields };
+}
+
+function planApplications(amendment, context) {
+  const { productId, applicationCount, applicationGramsPerM2, intervalMonths } = amendment;
+  const action = getProductAction(productId, applicationGramsPerM2);
+  const steps = [];
+  let earliestDay;
+  for (let applicationNumber = 1; applicationNumber <= applicationCount; applicationNumber += 1) {
+    const key = `${productId}-${applicationNumber}`;
+    const step = { ...action, key, kind: 'applyAmendment', amendment, applicationNumber };
+    steps.push(planStep(step, context, earliestDay));
+    earliestDay = toDayKey(addMonths(parseDayKey(steps.at(-1).fields.dueDate), intervalMonths));
+  }
+  return steps;
+}
+
+function planSoilSteps({ result }, context) {
+  const printedSteps = result.amendments.map((amendment, index) => {
+    const action = getProductAction(amendment.productId, null);
+    return planStep({ ...action, key: `printed-${index}`, kind: 'applyPrinted', amendment }, context);
+  });
+  const calculatedSteps = calculateAmendments({ ...context.profile, ...result }).flatMap(
+    (amendment) => planApplications(amendment, context),
+  );
+  return [...printedSteps, ...calculatedSteps];
+}
+
+const STEP_PLANNERS = {
+  grass: () => [],
+  weed: planWeedSteps,
+  health: planHealthSteps,
+  soil: planSoilSteps,
+};
+
+/**
+ * Returns the steps for `scan`, earliest first, dated around the other `tasks`.
+ *
+ * @returns {Step[]}
+ */
+export function planScanSteps({ scan, tasks, profile, today }) {
+  const otherTasks = tasks.filter((task) => task.scanId !== scan.id);
+  return STEP_PLANNERS[scan.type](scan, { tasks: otherTasks, profile, today }).sort(
+    (first, second) => parseDayKey(first.fields.dueDate) - parseDayKey(second.fields.dueDate),
+  );
+}

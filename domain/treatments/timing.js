@@ -1,0 +1,63 @@
+import { addDaysToDayKey, parseDayKey } from '../dates';
+import { getGrowthPhase, resolveLawn } from '../schedule/growth';
+import { APR, DEC, FEB, JAN, MAR, MAY, NOV, OCT, SEP, shiftMonth } from '../schedule/months';
+import { isUnknownWarmZoneGrass } from '../schedule/substitutions';
+import { createTask } from '../schedule/task';
+import { findTaskConflicts } from './conflicts';
+
+const WEEKS_PER_YEAR = 53;
+const ACTIVE_GROWTH_PHASES = ['strong', 'steady'];
+
+// Northern months with neither frozen ground nor summer heat. The tropics have no such limit.
+const MILD_MONTHS = {
+  cold: [APR, MAY, SEP, OCT],
+  maritime: [MAR, APR, MAY, SEP, OCT, NOV],
+  transition: [MAR, APR, OCT, NOV],
+  mediterranean: [FEB, MAR, APR, OCT, NOV],
+  subtropical: [NOV, DEC, JAN, FEB, MAR],
+};
+
+function isMildMonth(profile, month) {
+  const { climateZone } = resolveLawn(profile);
+  if (climateZone === 'tropical') return true;
+  return MILD_MONTHS[climateZone].includes(shiftMonth(month, profile.hemisphere));
+}
+
+export function isGrowthMonth(profile, month) {
+  const grassType = isUnknownWarmZoneGrass(profile) ? 'bermuda' : profile.grassType;
+  return ACTIVE_GROWTH_PHASES.includes(getGrowthPhase({ ...profile, grassType }, month));
+}
+
+function isFeedMonth(profile, month) {
+  const isSpring = [MAR, APR, MAY].includes(shiftMonth(month, profile.hemisphere));
+  // Spring nitrogen yellows centipede and leads to its decline.
+  return isGrowthMonth(profile, month) && !(profile.grassType === 'centipede' && isSpring);
+}
+
+const SEASON_PREDICATES = {
+  any: () => true,
+  mild: isMildMonth,
+  growth: isGrowthMonth,
+  feed: isFeedMonth,
+};
+
+export function getMonthOfDay(dayKey) {
+  return parseDayKey(dayKey).getMonth() + 1;
+}
+
+/**
+ * Returns the first day from `earliestDay`, in weekly steps, that is in the step's `season` and
+ * free of conflicts. When every such day has a conflict, returns the first one in season.
+ */
+export function findDueDate(step, earliestDay, { tasks, profile, today }) {
+  const daysInSeason = Array.from({ length: WEEKS_PER_YEAR }, (_, weekIndex) =>
+    addDaysToDayKey(earliestDay, weekIndex * 7),
+  ).filter((day) => SEASON_PREDICATES[step.season](profile, getMonthOfDay(day)));
+
+  function isFreeOfConflicts(dueDate) {
+    const task = createTask({ ...step.fields, id: step.key, source: 'scan', dueDate });
+    return findTaskConflicts({ task, tasks, profile, today }).length === 0;
+  }
+
+  return daysInSeason.find(isFreeOfConflicts) ?? daysInSeason[0];
+}
