@@ -129,9 +129,9 @@ describe('seeding', () => {
   it("conflicts with last year's occurrence of a yearly pre-emergent", () => {
     const yearlyPreEmergent = buildTreatment('preEmergent', null, { month: 12 });
 
-    expect(listConflictTypes(buildTreatment('seeding', '2027-02-01'), [yearlyPreEmergent])).toEqual([
-      'seedingNearHerbicide',
-    ]);
+    expect(listConflictTypes(buildTreatment('seeding', '2027-02-01'), [yearlyPreEmergent])).toEqual(
+      ['seedingNearHerbicide'],
+    );
   });
 });
 

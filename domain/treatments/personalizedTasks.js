@@ -20,7 +20,8 @@ function normalizeTitle(title) {
 }
 
 function isDuplicate(proposal, task) {
-  const isSameMonth = task.month === proposal.month && (task.year ?? proposal.year) === proposal.year;
+  const isSameMonth =
+    task.month === proposal.month && (task.year ?? proposal.year) === proposal.year;
   return (
     task.id === proposal.id ||
     (isSameMonth && normalizeTitle(task.title) === normalizeTitle(proposal.title))

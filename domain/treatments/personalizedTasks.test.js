@@ -42,7 +42,9 @@ describe('createPersonalizedTasks', () => {
   });
 
   it('leaves out a proposal that repeats a custom task in another case', () => {
-    const tasks = [createTask({ id: '1', source: 'custom', title: 'dig out  DANDELIONS', month: 4 })];
+    const tasks = [
+      createTask({ id: '1', source: 'custom', title: 'dig out  DANDELIONS', month: 4 }),
+    ];
 
     expect(createProposals([buildPlanTask()], { tasks })).toEqual([]);
   });

@@ -106,7 +106,10 @@ function planApplications(amendment, context) {
 function planSoilSteps({ result }, context) {
   const printedSteps = result.amendments.map((amendment, index) => {
     const action = getProductAction(amendment.productId, null);
-    return planStep({ ...action, key: `printed-${index}`, kind: 'applyPrinted', amendment }, context);
+    return planStep(
+      { ...action, key: `printed-${index}`, kind: 'applyPrinted', amendment },
+      context,
+    );
   });
   const calculatedSteps = calculateAmendments({ ...context.profile, ...result }).flatMap(
     (amendment) => planApplications(amendment, context),

@@ -51,7 +51,11 @@ describe('a weed', () => {
   it.each([
     ['the owner avoids herbicides', DANDELION, { avoidHerbicides: true }],
     ['the grass tolerates no listed herbicide', DANDELION, { grassType: 'carpetgrass' }],
-    ['the grass is unknown in a warm zone', DANDELION, { grassType: null, climateZone: 'tropical' }],
+    [
+      'the grass is unknown in a warm zone',
+      DANDELION,
+      { grassType: null, climateZone: 'tropical' },
+    ],
     ['it is a perennial grass', { weedClass: 'grassy', lifeCycle: 'perennial' }, {}],
     ['it is an annual out of season', { lifeCycle: 'summerAnnual' }, { today: '2027-11-20' }],
   ])('gets prevention in place of a spray when %s', (_reason, result, options) => {
