@@ -1,0 +1,48 @@
+use sqlx::PgPool;
+
+use super::label::{Location, LocationRow, label_locations};
+use super::query::{SearchTerm, parse_query};
+
+const MAX_RESULT_COUNT: i64 = 10;
+/// Shorter prefixes match too many names to be useful.
+const MIN_PREFIX_LENGTH: usize = 3;
+
+/// Returns the matches for the first reading of `query` that has any.
+pub async fn find_locations(
+    pool: &PgPool,
+    query: &str,
+    preferred_country: &str,
+) -> sqlx::Result<Vec<Location>> {
+    for term in parse_query(query) {
+        let rows = find_rows(pool, term, preferred_country).await?;
+        if !rows.is_empty() {
+            return Ok(label_locations(rows));
+        }
+    }
+    Ok(Vec::new())
+}
+
+async fn find_rows(
+    pool: &PgPool,
+    term: SearchTerm,
+    preferred_country: &str,
+) -> sqlx::Result<Vec<LocationRow>> {
+    let SearchTerm { search_key, area } = term;
+    // "~" sorts after every character of a key.
+    let prefix_end = if search_key.len() >= MIN_PREFIX_LENGTH {
+        format!("{search_key}~")
+    } else {
+        search_key.clone()
+    };
+    let (region_key, country_codes) =
+        area.map_or((None, None), |area| (area.region_key, Some(area.country_codes)));
+    sqlx::query_as(include_str!("search.sql"))
+        .bind(search_key)
+        .bind(prefix_end)
+        .bind(country_codes)
+        .bind(region_key)
+        .bind(preferred_country)
+        .bind(MAX_RESULT_COUNT)
+        .fetch_all(pool)
+        .await
+}
