@@ -13,6 +13,6 @@ export function findWeed(weedId) {
 }
 
 /** Returns `{ min, max }`. `climateZone` may be null. */
-export function getMowHeightMm(grass, climateZone) {
-  return grass.mowHeightMm[climateZone] ?? grass.mowHeightMm.default;
+export function getMowHeightMm({ mowHeightMm }, climateZone, hemisphere) {
+  return mowHeightMm[climateZone] ?? mowHeightMm[hemisphere] ?? mowHeightMm.default;
 }

@@ -1,0 +1,34 @@
+import { useRef, useState } from 'react';
+
+import { isPhotoTooSmall } from '../../../domain/photos';
+import { useServices } from '../../../stores/AppContext';
+
+/**
+ * Opens the camera or the library and calls `onPicked({ uri, width, height })`, which may be
+ * asynchronous. `problem` is `cameraDenied`, `tooSmall`, `pickFailed` or null.
+ */
+export function usePhotoPicker(onPicked) {
+  const { photoPicker } = useServices();
+  const [problem, setProblem] = useState(null);
+  const isPickingRef = useRef(false);
+
+  async function pickAndGetProblem(source) {
+    const { status, photo } = await photoPicker.pickPhoto(source);
+    if (status === 'denied') return 'cameraDenied';
+    if (status === 'cancelled') return null;
+    if (isPhotoTooSmall(photo)) return 'tooSmall';
+    await onPicked(photo);
+    return null;
+  }
+
+  async function pickPhoto(source) {
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    setProblem(await pickAndGetProblem(source).catch(() => 'pickFailed'));
+    isPickingRef.current = false;
+  }
+
+  return { pickPhoto, problem };
+}

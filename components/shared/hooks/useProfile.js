@@ -1,0 +1,9 @@
+import { useAppStore } from '../../../stores/AppContext';
+
+export function useProfile() {
+  return useAppStore('profile', (state) => state.profile);
+}
+
+export function useUpdateProfile() {
+  return useAppStore('profile', (state) => state.updateProfile);
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../styles/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+// A longer title does not fit beside the buttons of a small phone at the title size.
+const LONG_TITLE_LENGTH = 13;
+
+/** `badge` follows the title, and `actions` go at the end of the row. */
+export function ScreenHeader({ title, badge, actions, onBack, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {badge}
+      </View>
+      {actions}
+      {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  titleRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
+  title: { flexShrink: 1 },
+});

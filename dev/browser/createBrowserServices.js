@@ -1,0 +1,30 @@
+import { TextInput } from 'react-native';
+
+import { createDevice } from '../../services/device/device';
+import { FakeNotifier } from '../../test/FakeNotifier';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserDataFiles } from './browserDataFiles';
+import { createBrowserPhotoFiles } from './browserPhotoFiles';
+import { layoutDirectionStore } from './BrowserFrame';
+
+/** Stand-ins for the services that a browser lacks. */
+export async function createBrowserServices() {
+  // The bottom sheet's input calls this on blur; react-native-web has only its former name.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+  return {
+    dataFiles: createBrowserDataFiles(),
+    photoFiles: await createBrowserPhotoFiles(),
+    notifier: new FakeNotifier(),
+    DatePicker: BrowserDatePicker,
+    device: {
+      ...createDevice(),
+      async setLayoutDirection(isRightToLeft) {
+        const direction = isRightToLeft ? 'rtl' : 'ltr';
+        document.dir = direction;
+        layoutDirectionStore.setState({ direction });
+      },
+      openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
+    },
+  };
+}

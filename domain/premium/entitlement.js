@@ -1,0 +1,3 @@
+export function isPremiumActive({ premium, expiresAt }, now) {
+  return premium && expiresAt !== null && now < new Date(expiresAt);
+}

@@ -1,0 +1,50 @@
+import { createI18n } from './createI18n';
+import { createDateFormatters } from './dateFormatters';
+import { createQuantityFormatters } from './quantityFormatters';
+
+const { t } = createI18n('en');
+const metric = createQuantityFormatters({ t, locale: 'en-GB', unitSystem: 'metric' });
+const imperial = createQuantityFormatters({ t, locale: 'en-US', unitSystem: 'imperial' });
+const dates = createDateFormatters({ t, locale: 'en-GB' });
+
+it.each([
+  [6, '0.25 in'],
+  [12, '0.5 in'],
+  [25, '1 in'],
+])('shows %d mm of water as %s', (depthMm, expected) => {
+  expect(imperial.formatDepth(depthMm)).toBe(expected);
+});
+
+it('shows a mowing height in quarter inches', () => {
+  expect(imperial.formatHeightRange({ min: 64, max: 89 })).toBe('2.5–3.5 in');
+});
+
+it('shows a rate in pounds per 1,000 square feet', () => {
+  expect(imperial.formatRate(4.882)).toBe('1 lb per 1,000 sq ft');
+});
+
+it('shows a mass over 1,000 g in kilograms', () => {
+  expect(metric.formatMass(57_600)).toBe('58 kg');
+});
+
+it('shows a mass under a pound in ounces', () => {
+  expect(imperial.formatMass(226.8)).toBe('8 oz');
+});
+
+it('shows a temperature just below zero without a sign', () => {
+  expect(metric.formatTemperature(-0.2)).toBe('0°');
+});
+
+it('uses the decimal mark of the locale', () => {
+  const german = createQuantityFormatters({ t, locale: 'de-DE', unitSystem: 'metric' });
+
+  expect(german.formatNumber(6.5, 1)).toBe('6,5');
+});
+
+it('names yesterday across a month boundary', () => {
+  expect(dates.formatRelativeDay('2027-04-30', '2027-05-01')).toBe('Yesterday');
+});
+
+it('adds the year to a date in another year', () => {
+  expect(dates.formatRelativeDay('2026-04-06', '2027-05-01')).toBe('6 April 2026');
+});

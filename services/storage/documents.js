@@ -1,0 +1,90 @@
+export const FORMAT_VERSION = 1;
+
+const DOCUMENT_FILE_NAME = /^(.+)\.json(\.tmp)?$/;
+
+const getFileName = (name) => `${name}.json`;
+const getTemporaryFileName = (name) => `${name}.json.tmp`;
+
+function isCompleteJson(text) {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Versioned JSON documents on top of `dataFiles`. A write goes to a temporary file and then moves
+ * into position, so one complete version exists whenever the process is killed.
+ */
+export function createDocuments(dataFiles) {
+  // Unreadable documents that could not be renamed yet, and so must not be overwritten.
+  const protectedNames = new Set();
+
+  function recoverInterruptedWrite(name) {
+    const temporaryFileName = getTemporaryFileName(name);
+    if (
+      dataFiles.hasFile(temporaryFileName) &&
+      isCompleteJson(dataFiles.readText(temporaryFileName))
+    ) {
+      dataFiles.moveFile(temporaryFileName, getFileName(name));
+    }
+  }
+
+  function renameUnreadableFiles(name) {
+    [getFileName(name), getTemporaryFileName(name)]
+      .filter(dataFiles.hasFile)
+      .forEach((fileName) => dataFiles.moveFile(fileName, `${fileName}.unreadable-${Date.now()}`));
+    protectedNames.delete(name);
+  }
+
+  function parseDocument(name, schema) {
+    const { version, data } = JSON.parse(dataFiles.readText(getFileName(name)));
+    if (version !== FORMAT_VERSION) {
+      throw new Error(`Document ${name} has version ${version}; expected ${FORMAT_VERSION}.`);
+    }
+    return schema.parse(data);
+  }
+
+  return {
+    /** Returns null if the document does not exist. Renames an unreadable one, and throws. */
+    readDocument(name, schema) {
+      try {
+        recoverInterruptedWrite(name);
+        return dataFiles.hasFile(getFileName(name)) ? parseDocument(name, schema) : null;
+      } catch (error) {
+        protectedNames.add(name);
+        renameUnreadableFiles(name);
+        throw error;
+      }
+    },
+
+    writeDocument(name, data) {
+      if (protectedNames.has(name)) {
+        renameUnreadableFiles(name);
+      }
+      // After a failed move, the temporary file may be the only copy.
+      recoverInterruptedWrite(name);
+      const text = JSON.stringify({ version: FORMAT_VERSION, data });
+      dataFiles.writeText(getTemporaryFileName(name), text);
+      dataFiles.moveFile(getTemporaryFileName(name), getFileName(name));
+    },
+
+    listDocumentNames() {
+      const names = dataFiles
+        .listFileNames()
+        .map((fileName) => fileName.match(DOCUMENT_FILE_NAME)?.[1]);
+      return [...new Set(names.filter(Boolean))];
+    },
+
+    /** Deletes every file, renamed ones included, except the documents in `keptNames`. */
+    deleteAllDocuments(keptNames) {
+      const keptFileNames = keptNames.map(getFileName);
+      dataFiles
+        .listFileNames()
+        .filter((fileName) => !keptFileNames.includes(fileName))
+        .forEach(dataFiles.deleteFile);
+    },
+  };
+}
