@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['marked', 'react-error-boundary', 'standard-navigation'];
+const TRANSFORMED_PACKAGES = ['marked', 'react-error-boundary', 'standard-navigation'];
 
 function createProject(platform) {
   const [dependencyPattern, ...otherPatterns] = transformIgnorePatterns;
@@ -13,7 +13,7 @@ function createProject(platform) {
     testMatch: ['**/*.test.js'],
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
     transformIgnorePatterns: [
-      dependencyPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      dependencyPattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
   };

@@ -27,7 +27,12 @@ export class FakeServer {
     const cancellation = new Promise((_resolve, reject) => {
       config.signal?.addEventListener('abort', () => reject(new CanceledError()));
     });
-    const response = { status: 200, headers: {}, config, ...(await Promise.race([handler(config), cancellation])) };
+    const response = {
+      status: 200,
+      headers: {},
+      config,
+      ...(await Promise.race([handler(config), cancellation])),
+    };
     if (response.status >= 400) {
       throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }

@@ -21,6 +21,9 @@ export function buildDataFiles({ profile = {}, ...states } = {}) {
     Array.isArray(state) ? splitIntoPages(name, state) : [[name, state]],
   );
   return Object.fromEntries(
-    documents.map(([name, data]) => [`${name}.json`, JSON.stringify({ version: FORMAT_VERSION, data })]),
+    documents.map(([name, data]) => [
+      `${name}.json`,
+      JSON.stringify({ version: FORMAT_VERSION, data }),
+    ]),
   );
 }

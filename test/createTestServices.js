@@ -30,7 +30,13 @@ function createFakeNetwork(isInitiallyOnline) {
 }
 
 /** `data` is as for buildDataFiles. `overrides` replace whole services. */
-export function createTestServices({ data, locale = BRITISH_LOCALE, isOnline = true, server = new FakeServer(), ...overrides } = {}) {
+export function createTestServices({
+  data,
+  locale = BRITISH_LOCALE,
+  isOnline = true,
+  server = new FakeServer(),
+  ...overrides
+} = {}) {
   const photoFiles = overrides.photoFiles ?? createMemoryPhotoFiles();
 
   return {

@@ -29,7 +29,13 @@ export function advanceTime(durationMs) {
  *
  * Resolves to `{ services, stores, navigation, user }`.
  */
-export async function renderApp({ now = TEST_NOW, route, children, services, ...serviceOptions } = {}) {
+export async function renderApp({
+  now = TEST_NOW,
+  route,
+  children,
+  services,
+  ...serviceOptions
+} = {}) {
   jest.useFakeTimers({ now });
   const app = {
     services: services ?? createTestServices(serviceOptions),

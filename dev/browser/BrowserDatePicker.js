@@ -9,6 +9,12 @@ export function BrowserDatePicker({ value, accessibilityLabel, onValueChange }) 
   }
 
   return (
-    <input type="date" aria-label={accessibilityLabel} value={toDayKey(value)} style={{ font: '16px sans-serif', padding: 10 }} onChange={handleChange} />
+    <input
+      type="date"
+      aria-label={accessibilityLabel}
+      value={toDayKey(value)}
+      style={{ font: '16px sans-serif', padding: 10 }}
+      onChange={handleChange}
+    />
   );
 }

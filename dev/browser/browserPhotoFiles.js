@@ -6,7 +6,9 @@ const fetchBlob = async (uri) => (await fetch(uri)).blob();
 /** The `photoFiles` service on IndexedDB. */
 export async function createBrowserPhotoFiles() {
   const storedPhotos = await entries();
-  const urls = new Map(storedPhotos.map(([fileName, blob]) => [fileName, URL.createObjectURL(blob)]));
+  const urls = new Map(
+    storedPhotos.map(([fileName, blob]) => [fileName, URL.createObjectURL(blob)]),
+  );
 
   return {
     async savePhoto(uri) {
@@ -25,6 +27,7 @@ export async function createBrowserPhotoFiles() {
       urls.clear();
       await clear();
     },
-    createUploadPart: async (uri) => new File([await fetchBlob(uri)], 'photo.jpg', { type: 'image/jpeg' }),
+    createUploadPart: async (uri) =>
+      new File([await fetchBlob(uri)], 'photo.jpg', { type: 'image/jpeg' }),
   };
 }

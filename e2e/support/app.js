@@ -9,7 +9,10 @@ const DEFAULT_SCENARIOS = { model: 'valid', weather: 'frostAndDry' };
 
 /** Selects what the server's fake model and fake forecast answer. */
 export async function setScenarios(page, scenarios) {
-  await page.request.put(`http://127.0.0.1:${API_PORT}/dev/scenarios`, { data: scenarios, failOnStatusCode: true });
+  await page.request.put(`http://127.0.0.1:${API_PORT}/dev/scenarios`, {
+    data: scenarios,
+    failOnStatusCode: true,
+  });
 }
 
 /** Opens the app with `data` stored (see buildDataFiles). A reload keeps what the app has written. */

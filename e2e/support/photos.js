@@ -48,7 +48,15 @@ function drawLawn({ width, height, bladeColors, flowerCount }) {
 }
 
 /** Draws a lawn and returns it as a JPEG file for choosePhoto. `color` is `green` or `brown`. */
-export async function createLawnPhoto(page, { width = 2000, height = 1500, color = 'green', flowerCount = 0 } = {}) {
-  const base64 = await page.evaluate(drawLawn, { width, height, bladeColors: BLADE_COLORS[color], flowerCount });
+export async function createLawnPhoto(
+  page,
+  { width = 2000, height = 1500, color = 'green', flowerCount = 0 } = {},
+) {
+  const base64 = await page.evaluate(drawLawn, {
+    width,
+    height,
+    bladeColors: BLADE_COLORS[color],
+    flowerCount,
+  });
   return { name: 'lawn.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(base64, 'base64') };
 }
