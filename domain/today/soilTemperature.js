@@ -56,7 +56,7 @@ function isInRange(soil, { min, max }) {
 function getWindowStatus({ kind, rangeC }, soil, forecast) {
   if (isInRange(soil, rangeC)) return { status: 'open' };
   const isTooCold = soil.temperatureC < rangeC.min;
-  // Once crabgrass has germinated, a cold spell does not reopen its window.
+  // Crabgrass that has germinated is out of reach, so a cooler forecast is not an opening.
   if (kind === 'crabgrass' && !isTooCold) return { status: 'closed' };
   const openingDay = forecast.days.find((day) =>
     isInRange(getSoilTemperature(forecast, day.date), rangeC),
