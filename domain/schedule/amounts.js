@@ -6,6 +6,9 @@ import { getTypicalGrowth, isHeatStressed, resolveLawn } from './growth';
 const MAX_SAND_NITROGEN_GRAMS_PER_M2 = 3.4;
 const WEEKLY_MOWING_GROWTH = 0.2;
 
+export const COMPOST_DEPTH_MM = 6;
+export const MAX_THATCH_DEPTH_MM = 13;
+
 // Share of a full dose, by rule id. Rules that are not listed get a full dose.
 const FEED_SHARES = {
   cool: { springFeed: 0.5 },

@@ -1,9 +1,14 @@
+import { profileSchema } from '../profile';
 import { generateStandardTasks } from './standardTasks';
 
 /** The profile fields that the standard plan depends on. */
-export function getPlanProfile({ grassType, climateZone, hemisphere, soilType, avoidHerbicides }) {
-  return { grassType, climateZone, hemisphere, soilType, avoidHerbicides };
-}
+export const planProfileSchema = profileSchema.pick({
+  grassType: true,
+  climateZone: true,
+  hemisphere: true,
+  soilType: true,
+  avoidHerbicides: true,
+});
 
 /** Whether `profile` gives another plan than `planProfile`, which the current plan was made for. */
 export function isPlanOutdated(planProfile, profile) {

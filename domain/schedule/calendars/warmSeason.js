@@ -88,7 +88,7 @@ export const WARM_SEASON_CALENDARS = {
     ['dethatch', JUN, 1, 20],
     ['aerate', JUN, 1, 20],
     ['topdress', JUN, 1, 20],
-    ['sowPatches', JUN, 5, 30],
+    ['sowPatches', JUN, 10, 30],
     ['summerFeed', JUN, 1, 15],
     ['water', JUL],
     ['summerFeed', JUL, 15, 31],

@@ -1,0 +1,98 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  applyTaskForm,
+  createCustomTask,
+  getDefaultTreatment,
+  taskFormSchema,
+} from '../../../domain/schedule/taskForm';
+import { useStores } from '../../../stores/AppContext';
+import { useNow } from '../../shared/hooks/useEnvironment';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useReminderToggle } from './useReminderToggle';
+import { useTaskText } from './useTaskText';
+
+const NEW_TASK_VALUES = {
+  title: '',
+  notes: '',
+  category: 'other',
+  treatment: null,
+  dueDate: null,
+  reminder: false,
+};
+
+/** The form that edits `task` or, without one, adds a task in `month`. */
+export function useTaskForm({ task, month, onDirtyChange, onSaved }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { addTasks, updateTask } = useStores().tasks.getState();
+  const { showToast } = useOverlays();
+  const reminderToggle = useReminderToggle();
+  const getTaskText = useTaskText();
+  const now = useNow();
+  const text = task && getTaskText(task);
+
+  // A fixed id makes a double tap on Save add one task.
+  const [newTaskId] = useState(randomUUID);
+  const [initialValues] = useState(
+    task ? { ...task, title: text.title, notes: text.notes } : { ...NEW_TASK_VALUES, month },
+  );
+  const [values, setValues] = useState(initialValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const hasChanges = (candidate) =>
+    Object.keys(candidate).some((field) => candidate[field] !== initialValues[field]);
+  const buildTask = (formValues) =>
+    task
+      ? applyTaskForm({ ...task, reason: text.reason }, formValues, now)
+      : createCustomTask(formValues, newTaskId, now);
+  const result = taskFormSchema.safeParse(values);
+
+  function getError(field) {
+    const issue = result.error?.issues.find(({ path }) => path[0] === field);
+    if (issue?.code === 'too_big') {
+      return t('tasks.form.tooLong', { max: formatNumber(issue.maximum) });
+    }
+    return issue && isSubmitted ? t('tasks.form.titleMissing') : null;
+  }
+
+  function changeValues(changes) {
+    const newValues = { ...values, ...changes };
+    setValues(newValues);
+    onDirtyChange(hasChanges(newValues));
+  }
+
+  function changeCategory(category) {
+    if (category !== values.category) {
+      changeValues({ category, treatment: getDefaultTreatment(category) });
+    }
+  }
+
+  function saveTask() {
+    setIsSubmitted(true);
+    if (!result.success) return;
+    const savedTask = buildTask(result.data);
+    if (!task) {
+      addTasks([savedTask]);
+      if (savedTask.reminder) reminderToggle.setEnabled(true);
+    } else if (hasChanges(values)) {
+      // Saving an unchanged standard task must not make it custom.
+      updateTask(task.id, savedTask);
+    }
+    showToast({ message: t('tasks.saved') });
+    onSaved(savedTask);
+  }
+
+  return {
+    values,
+    errors: { title: getError('title'), notes: getError('notes') },
+    draftTask: buildTask(values),
+    isNew: !task,
+    onChange: changeValues,
+    onChangeCategory: changeCategory,
+    onSave: saveTask,
+  };
+}
