@@ -70,7 +70,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'scripts/**', 'e2e/**', 'bench/**'],
+    files: ['**/*.config.js', 'config/**', 'scripts/**', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -1,7 +1,18 @@
-const appConfig = require('../app.config');
+const {
+  name,
+  slug,
+  version,
+  platforms,
+  orientation,
+  userInterfaceStyle,
+} = require('../app.config');
 
+// Native projects are generated from the root's configuration. This one only serves the bundle.
 module.exports = {
-  ...appConfig,
-  platforms: [...appConfig.platforms, 'web'],
-  icon: '../assets/icon.png',
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: [...platforms, 'web'],
 };

@@ -9,8 +9,9 @@ export const LANGUAGE = process.env.CAPTURE_LANGUAGE ?? 'en';
 export const translate = createI18n(LANGUAGE).t;
 
 /** Opens the app in the captured language. `data` is as for buildDataFiles. */
-export function openApp(page, data = {}) {
-  return openSeededApp(page, { ...data, profile: { language: LANGUAGE, ...data.profile } });
+export async function openApp(page, data = {}) {
+  await page.addInitScript(() => localStorage.setItem('hideDevMarker', 'true'));
+  await openSeededApp(page, { ...data, profile: { language: LANGUAGE, ...data.profile } });
 }
 
 /** Saves the current screen in both themes. */

@@ -5,6 +5,8 @@ import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
 
 export function createDevice() {
+  let hasSetLayoutDirection = false;
+
   return {
     appVersion: Constants.expoConfig.version,
 
@@ -19,11 +21,16 @@ export function createDevice() {
       };
     },
 
-    /** React Native reads the layout direction once at start, so a change reloads the app. */
+    /**
+     * React Native reads the layout direction once at start, so a change reloads the app. The call
+     * at launch never reloads: a host that resets the direction, such as Expo Go, would loop.
+     */
     async setLayoutDirection(isRightToLeft) {
+      const needsReload = hasSetLayoutDirection && I18nManager.isRTL !== isRightToLeft;
+      hasSetLayoutDirection = true;
       I18nManager.allowRTL(isRightToLeft);
       I18nManager.forceRTL(isRightToLeft);
-      if (I18nManager.isRTL !== isRightToLeft) {
+      if (needsReload) {
         await reloadAppAsync('Layout direction changed');
       }
     },
