@@ -1,19 +1,14 @@
-import * as z from 'zod';
-
+import { scanSchema } from '../domain/scan/scan';
 import { createPagedStore } from './persistence/pagedStore';
 
-const recordSchema = z.object({
-  id: z.string(),
-  type: z.enum(['grass', 'weed', 'health', 'soil']),
-  imageFileName: z.string().nullable(),
-  createdAt: z.string(),
-  status: z.literal('done'),
-  result: z.looseObject({}),
-  confidence: z.number(),
-  saved: z.boolean(),
-  advisesHerbicide: z.boolean(),
-});
-
-export function createScansStore(storage) {
-  return createPagedStore({ storage, name: 'scans', recordSchema });
+export function createScansStore(storage, { photoFiles }) {
+  return createPagedStore({ storage, name: 'scans', recordSchema: scanSchema }, (_set, get) => ({
+    /** Removes the scan and its photo file. */
+    async deleteScan({ id, imageFileName }) {
+      get().removeRecord(id);
+      if (imageFileName !== null) {
+        await photoFiles.deletePhoto(imageFileName);
+      }
+    },
+  }));
 }

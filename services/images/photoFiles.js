@@ -10,6 +10,10 @@ function deleteIfPresent(entry) {
   }
 }
 
+function deleteCacheDirectories() {
+  CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+}
+
 /** Stored photos, referenced by file name because iOS moves the document directory on update. */
 export function createPhotoFiles() {
   const directory = new Directory(Paths.document, 'photos');
@@ -18,8 +22,15 @@ export function createPhotoFiles() {
     /** Copies the photo at `uri` into permanent storage and resolves to its file name. */
     async savePhoto(uri) {
       const fileName = `${randomUUID()}.jpg`;
+      const destination = new File(directory, fileName);
       directory.create({ idempotent: true });
-      await new File(uri).copy(new File(directory, fileName));
+      try {
+        await new File(uri).copy(destination);
+      } catch (error) {
+        // A full disk leaves a partial file.
+        deleteIfPresent(destination);
+        throw error;
+      }
       return fileName;
     },
 
@@ -27,9 +38,14 @@ export function createPhotoFiles() {
 
     deletePhoto: async (fileName) => deleteIfPresent(new File(directory, fileName)),
 
+    /** Deletes a cache file that the photo picker or the photo editor created. */
+    deleteTemporaryPhoto: async (uri) => deleteIfPresent(new File(uri)),
+
+    deleteTemporaryPhotos: async () => deleteCacheDirectories(),
+
     async deleteAllPhotos() {
       deleteIfPresent(directory);
-      CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+      deleteCacheDirectories();
     },
 
     /** Resolves to the value that sends the photo at `uri` as a `FormData` field. */

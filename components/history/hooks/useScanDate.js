@@ -1,0 +1,12 @@
+import { useTodayKey } from '../../shared/hooks/useEnvironment';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+
+/** Returns a function that gives the day of a scan, such as "Today" or "6 April". */
+export function useScanDate() {
+  const { formatRelativeDay } = useFormatters();
+  const todayKey = useTodayKey();
+
+  return function getScanDate(scan) {
+    return formatRelativeDay(new Date(scan.createdAt), todayKey);
+  };
+}

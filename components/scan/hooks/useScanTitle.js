@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { sortIssuesBySeverity } from '../../../domain/scan/scan';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useSpeciesNames } from '../../shared/hooks/useSpeciesNames';
+
+/** Returns a function that names a scan's finding, such as "Dandelion" or "Soil pH 5.6". */
+export function useScanTitle() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { getGrassName, getWeedName } = useSpeciesNames();
+
+  const titleGetters = {
+    grass: ({ speciesId, species }) => (speciesId ? getGrassName(speciesId) : species),
+    weed: ({ speciesId, name }) => (speciesId ? getWeedName(speciesId) : name),
+    health: ({ issues }) => sortIssuesBySeverity(issues)[0]?.label ?? t('result.health.healthy'),
+    soil: ({ ph }) =>
+      ph === null ? t('scan.types.soil') : t('result.soilTitle', { ph: formatNumber(ph, 2) }),
+  };
+
+  return function getScanTitle({ type, result }) {
+    return titleGetters[type](result);
+  };
+}
