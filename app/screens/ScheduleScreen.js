@@ -1,5 +1,6 @@
-import { Screen } from '../../components/ui';
+import { useSchedule } from '../../components/schedule/hooks/useSchedule';
+import { ScheduleView } from '../../components/schedule/ui/ScheduleView';
 
 export function ScheduleScreen() {
-  return <Screen />;
+  return <ScheduleView {...useSchedule()} />;
 }

@@ -1,7 +1,14 @@
 import * as z from 'zod';
 
+import { parseDayKey, toDayKey } from '../dates';
 import { isCompleted } from './occurrences';
-import { createTask, FULL_MONTH_WINDOW, isHerbicideTreatment, taskSchema } from './task';
+import {
+  createTask,
+  FULL_MONTH_WINDOW,
+  getNextYearOfMonth,
+  isHerbicideTreatment,
+  taskSchema,
+} from './task';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 2000;
@@ -22,6 +29,13 @@ export const taskFormSchema = taskSchema
 
 export function getDefaultTreatment(category) {
   return CATEGORY_TREATMENTS[category]?.[0] ?? null;
+}
+
+/** Today if it is in `month`, otherwise the first day of the next such month. */
+export function suggestDueDate(month, today) {
+  const year = getNextYearOfMonth(month, parseDayKey(today));
+  const firstDay = toDayKey(new Date(year, month - 1, 1));
+  return firstDay > today ? firstDay : today;
 }
 
 export function createCustomTask(values, id, now) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseDayKey } from '../../../domain/dates';
 import {
   applyTaskForm,
   createCustomTask,
@@ -9,7 +10,7 @@ import {
   taskFormSchema,
 } from '../../../domain/schedule/taskForm';
 import { useStores } from '../../../stores/AppContext';
-import { useNow } from '../../shared/hooks/useEnvironment';
+import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useOverlays } from '../../shared/hooks/useOverlays';
 import { useReminderToggle } from './useReminderToggle';
@@ -25,14 +26,14 @@ const NEW_TASK_VALUES = {
 };
 
 /** The form that edits `task` or, without one, adds a task in `month`. */
-export function useTaskForm({ task, month, onDirtyChange, onSaved }) {
+export function useTaskForm({ task, month, onDirtyChange, onInvalid, onSaved }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { addTasks, updateTask } = useStores().tasks.getState();
   const { showToast } = useOverlays();
   const reminderToggle = useReminderToggle();
   const getTaskText = useTaskText();
-  const now = useNow();
+  const todayKey = useTodayKey();
   const text = task && getTaskText(task);
 
   // A fixed id makes a double tap on Save add one task.
@@ -45,7 +46,7 @@ export function useTaskForm({ task, month, onDirtyChange, onSaved }) {
 
   const hasChanges = (candidate) =>
     Object.keys(candidate).some((field) => candidate[field] !== initialValues[field]);
-  const buildTask = (formValues) =>
+  const buildTask = (formValues, now) =>
     task
       ? applyTaskForm({ ...task, reason: text.reason }, formValues, now)
       : createCustomTask(formValues, newTaskId, now);
@@ -73,8 +74,11 @@ export function useTaskForm({ task, month, onDirtyChange, onSaved }) {
 
   function saveTask() {
     setIsSubmitted(true);
-    if (!result.success) return;
-    const savedTask = buildTask(result.data);
+    if (!result.success) {
+      onInvalid();
+      return;
+    }
+    const savedTask = buildTask(result.data, new Date());
     if (!task) {
       addTasks([savedTask]);
       if (savedTask.reminder) reminderToggle.setEnabled(true);
@@ -89,7 +93,7 @@ export function useTaskForm({ task, month, onDirtyChange, onSaved }) {
   return {
     values,
     errors: { title: getError('title'), notes: getError('notes') },
-    draftTask: buildTask(values),
+    draftTask: buildTask(values, parseDayKey(todayKey)),
     isNew: !task,
     onChange: changeValues,
     onChangeCategory: changeCategory,

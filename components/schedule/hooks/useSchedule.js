@@ -1,0 +1,66 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findGrass } from '../../../domain/catalog';
+import { parseDayKey } from '../../../domain/dates';
+import { getGrowthPhase, getTypicalGrowth } from '../../../domain/schedule/growth';
+import { groupByCategory, listMonthOccurrences } from '../../../domain/schedule/occurrences';
+import { isUnknownWarmZoneGrass } from '../../../domain/schedule/substitutions';
+import { useAppStore } from '../../../stores/AppContext';
+import { useTodayKey } from '../../shared/hooks/useEnvironment';
+import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useProfile } from '../../shared/hooks/useProfile';
+import { useRegeneratePlan } from './useRegeneratePlan';
+import { useReminderToggle } from './useReminderToggle';
+
+export function useSchedule() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const profile = useProfile();
+  const todayKey = useTodayKey();
+  const tasks = useAppStore('tasks', (state) => state.tasks);
+  const { confirmAction } = useOverlays();
+  const regeneratePlan = useRegeneratePlan();
+  const reminderToggle = useReminderToggle();
+  const [isAdding, setIsAdding] = useState(false);
+  const [openTaskId, setOpenTaskId] = useState(null);
+
+  const month = params?.month ?? parseDayKey(todayKey).getMonth() + 1;
+  const occurrences = listMonthOccurrences(tasks, month, todayKey);
+
+  async function confirmRegeneration() {
+    const isConfirmed = await confirmAction({
+      title: t('schedule.regenerate.action'),
+      message: t('schedule.regenerate.detail'),
+      confirmLabel: t('schedule.regenerate.action'),
+      variant: 'primary',
+    });
+    if (isConfirmed) regeneratePlan();
+  }
+
+  return {
+    month,
+    groups: groupByCategory(occurrences),
+    summary: {
+      growth: getTypicalGrowth(profile),
+      phase: getGrowthPhase(profile, month),
+      completedCount: occurrences.filter(({ status }) => status === 'completed').length,
+      taskCount: occurrences.length,
+    },
+    isGrassUnknown: !findGrass(profile.grassType),
+    areTreatmentsOmitted: isUnknownWarmZoneGrass(profile),
+    isReminderOfferVisible: reminderToggle.needsPermission && tasks.some((task) => task.reminder),
+    isAdding,
+    openOccurrence: occurrences.find(({ task }) => task.id === openTaskId),
+    onSelectMonth: (selectedMonth) => navigation.setParams({ month: selectedMonth }),
+    onAdd: () => setIsAdding(true),
+    onCloseForm: () => setIsAdding(false),
+    onOpenTask: setOpenTaskId,
+    onCloseTask: () => setOpenTaskId(null),
+    onRegenerate: confirmRegeneration,
+    onScanGrass: () => navigation.navigate('ScanPicker'),
+    onAnswerReminderOffer: reminderToggle.setEnabled,
+  };
+}
