@@ -8,6 +8,7 @@ import { BrowserFrame } from './browser/BrowserFrame';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { FakeBilling } from './FakeBilling';
 import { DevMenu } from './menu/DevMenu';
+import { readDevSetting, writeDevSetting } from './menu/devSettings';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -17,7 +18,11 @@ const apiBaseUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080
 
 async function createDevServices() {
   const browserServices = isBrowser ? await createBrowserServices() : {};
-  return createServices({ apiBaseUrl, billing: new FakeBilling(), ...browserServices });
+  const billing = new FakeBilling({
+    ...readDevSetting('fakeBilling'),
+    onChange: (state) => writeDevSetting('fakeBilling', state),
+  });
+  return createServices({ apiBaseUrl, billing, ...browserServices });
 }
 
 const servicesPromise = createDevServices();

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { SUBSCRIPTIONS_URL } from '../../services/billing/subscriptionsUrl';
+import { useAppStore, useServices } from '../../stores/AppContext';
+import { useFormatters } from '../shared/hooks/useFormatters';
+import { useOverlays } from '../shared/hooks/useOverlays';
+import { useIsPremium } from '../shared/hooks/useQuota';
+import { CardList, Icon, ListRow } from '../ui';
+
+/** The Settings card that shows the user's plan. */
+export function PlanSection() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { formatFullDate } = useFormatters();
+  const { openPaywall } = useOverlays();
+  const { plan, expiresAt } = useAppStore('entitlement', (state) => state.entitlement);
+  const isPremium = useIsPremium();
+
+  if (!isPremium) {
+    return (
+      <CardList>
+        <ListRow
+          icon="creation"
+          tone="premium"
+          title={t('premium.freePlan')}
+          subtitle={t('premium.upgradeHint')}
+          onPress={() => openPaywall({ reason: 'upgrade' })}
+        />
+      </CardList>
+    );
+  }
+  return (
+    <CardList>
+      <ListRow
+        icon="creation"
+        tone="premium"
+        title={t('premium.title')}
+        subtitle={t(`premium.activePlans.${plan}`, { date: formatFullDate(expiresAt) })}
+      />
+      <ListRow
+        role="link"
+        icon="credit-card-outline"
+        tone="neutral"
+        title={t('premium.manage')}
+        trailing={<Icon name="open-in-new" size={20} color="secondaryText" />}
+        onPress={() => device.openUrl(SUBSCRIPTIONS_URL)}
+      />
+    </CardList>
+  );
+}
