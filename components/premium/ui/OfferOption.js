@@ -10,19 +10,22 @@ export const OFFER_HEIGHT = 68;
 export function OfferOption({ offer, isSelected, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const name = t(`premium.plans.${offer.plan}`);
+  const renewal = t(`premium.renewals.${offer.plan}`);
 
   return (
     <Touchable
       role="radio"
+      aria-label={[name, offer.price, renewal].join(t('common.listSeparator'))}
       aria-checked={isSelected}
       style={[styles.option, isSelected && styles.selectedOption]}
       {...props}
     >
       <SelectionMark isSelected={isSelected} />
       <View style={styles.description}>
-        <Text variant="row">{t(`premium.plans.${offer.plan}`)}</Text>
+        <Text variant="row">{name}</Text>
         <Text variant="caption" color="secondaryText">
-          {t(`premium.renewals.${offer.plan}`)}
+          {renewal}
         </Text>
       </View>
       <Text variant="section" style={styles.price}>
