@@ -22,15 +22,12 @@ export function createDocuments(dataFiles) {
   // Unreadable documents that could not be renamed yet, and so must not be overwritten.
   const protectedNames = new Set();
 
-  function recoverInterruptedWrite(name) {
-    const temporaryFileName = getTemporaryFileName(name);
-    if (
-      dataFiles.hasFile(temporaryFileName) &&
-      isCompleteJson(dataFiles.readText(temporaryFileName))
-    ) {
-      dataFiles.moveFile(temporaryFileName, getFileName(name));
-    }
+  function hasInterruptedWrite(name) {
+    const fileName = getTemporaryFileName(name);
+    return dataFiles.hasFile(fileName) && isCompleteJson(dataFiles.readText(fileName));
   }
+
+  const finishWrite = (name) => dataFiles.moveFile(getTemporaryFileName(name), getFileName(name));
 
   function renameUnreadableFiles(name) {
     [getFileName(name), getTemporaryFileName(name)]
@@ -39,10 +36,10 @@ export function createDocuments(dataFiles) {
     protectedNames.delete(name);
   }
 
-  function parseDocument(name, schema) {
-    const { version, data } = JSON.parse(dataFiles.readText(getFileName(name)));
+  function parseFile(fileName, schema) {
+    const { version, data } = JSON.parse(dataFiles.readText(fileName));
     if (version !== FORMAT_VERSION) {
-      throw new Error(`Document ${name} has version ${version}; expected ${FORMAT_VERSION}.`);
+      throw new Error(`File ${fileName} has version ${version}; expected ${FORMAT_VERSION}.`);
     }
     return schema.parse(data);
   }
@@ -51,8 +48,8 @@ export function createDocuments(dataFiles) {
     /** Returns null if the document does not exist. Renames an unreadable one, and throws. */
     readDocument(name, schema) {
       try {
-        recoverInterruptedWrite(name);
-        return dataFiles.hasFile(getFileName(name)) ? parseDocument(name, schema) : null;
+        const fileName = hasInterruptedWrite(name) ? getTemporaryFileName(name) : getFileName(name);
+        return dataFiles.hasFile(fileName) ? parseFile(fileName, schema) : null;
       } catch (error) {
         protectedNames.add(name);
         renameUnreadableFiles(name);
@@ -64,11 +61,13 @@ export function createDocuments(dataFiles) {
       if (protectedNames.has(name)) {
         renameUnreadableFiles(name);
       }
-      // After a failed move, the temporary file may be the only copy.
-      recoverInterruptedWrite(name);
+      // The temporary file of an interrupted write may be the only copy.
+      if (hasInterruptedWrite(name)) {
+        finishWrite(name);
+      }
       const text = JSON.stringify({ version: FORMAT_VERSION, data });
       dataFiles.writeText(getTemporaryFileName(name), text);
-      dataFiles.moveFile(getTemporaryFileName(name), getFileName(name));
+      finishWrite(name);
     },
 
     listDocumentNames() {
@@ -80,7 +79,7 @@ export function createDocuments(dataFiles) {
 
     /** Deletes every file, renamed ones included, except the documents in `keptNames`. */
     deleteAllDocuments(keptNames) {
-      const keptFileNames = keptNames.map(getFileName);
+      const keptFileNames = [...keptNames.map(getFileName), ...keptNames.map(getTemporaryFileName)];
       dataFiles
         .listFileNames()
         .filter((fileName) => !keptFileNames.includes(fileName))
