@@ -1,5 +1,11 @@
-import { Screen } from '../../components/ui';
+import { useWatering } from '../../components/watering/hooks/useWatering';
+import { WateringView } from '../../components/watering/ui/WateringView';
 
-export function WateringScreen() {
-  return <Screen />;
+export function WateringScreen({ navigation }) {
+  return (
+    <WateringView
+      watering={useWatering()}
+      onChooseLocation={() => navigation.navigate('ProfileField', { field: 'location' })}
+    />
+  );
 }

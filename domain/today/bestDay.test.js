@@ -1,5 +1,5 @@
 import { buildProfile } from '../../test/factories';
-import { buildForecast } from '../../test/weatherFactories';
+import { buildForecast } from '../../test/buildWeather';
 import { RULES } from '../schedule/rules';
 import { createTask } from '../schedule/task';
 import { findBestDay } from './bestDay';

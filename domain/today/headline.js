@@ -20,14 +20,14 @@ function findActivityForToday(dueTasks) {
 }
 
 /**
- * Picks the most useful thing to do now. Returns `{ kind }` with `activity` for `goodDay`, `task`
- * for `task`, and `amountMm` for `waterToday` and `waterTomorrow`. The other kinds are
- * `frostToday`, `frostTonight`, `weatherDelay`, `dormant`, `routine` and `nothingDue`.
+ * Picks the most useful thing to do now. Returns `{ kind }` with `activity` for `goodDay` and
+ * `task` for `task`. The other kinds are `water`, `frostToday`, `frostTonight`, `weatherDelay`,
+ * `dormant`, `routine` and `nothingDue`.
  *
  * `occurrences` are the schedule's upcoming tasks, most urgent first.
  */
 export function chooseHeadline({ profile, freshForecast, wateringAdvice, occurrences }) {
-  const { kind: adviceKind, amountMm } = wateringAdvice ?? {};
+  const adviceKind = wateringAdvice?.kind;
   const dueTasks = occurrences
     .filter(({ status }) => status !== 'upcoming')
     .map((occurrence) => ({
@@ -37,11 +37,11 @@ export function chooseHeadline({ profile, freshForecast, wateringAdvice, occurre
   const isFrostDue = isFrostImminent({ freshForecast, wateringAdvice });
 
   if (isFrostDue && freshForecast.isMorning) return { kind: 'frostToday' };
-  if (adviceKind === 'waterToday') return { kind: adviceKind, amountMm };
+  if (adviceKind === 'waterToday') return { kind: 'water' };
   const activity = adviceKind === 'dormant' ? undefined : findActivityForToday(dueTasks);
   if (activity) return { kind: 'goodDay', activity };
   if (isFrostDue) return { kind: 'frostTonight' };
-  if (adviceKind === 'waterTomorrow') return { kind: adviceKind, amountMm };
+  if (adviceKind === 'waterTomorrow') return { kind: 'water' };
 
   const dueTask = dueTasks.find(({ task, bestDay }) => bestDay === null && !isRoutineTask(task));
   if (dueTask) return { kind: 'task', task: dueTask.task };

@@ -1,5 +1,5 @@
 import { buildProfile } from '../../test/factories';
-import { buildForecastOn } from '../../test/weatherFactories';
+import { buildForecastOn } from '../../test/buildWeather';
 import { getSoilOutlook } from './soilTemperature';
 
 const LAWN = { grassType: 'tallFescue', climateZone: 'transition', hemisphere: 'north' };

@@ -17,13 +17,16 @@ function hasUsefulRain({ rainMm }) {
 
 function getMoistSoilAdvice({ useMm, rainMm, effectiveRainMm, unwateredDeficitMm }) {
   const isCoveredByRain = effectiveRainMm >= USEFUL_RAIN_MM && unwateredDeficitMm < MIN_DEFICIT_MM;
-  return isCoveredByRain ? { kind: 'coveredByRain', rainMm, useMm } : { kind: 'moist', useMm };
+  return isCoveredByRain ? { kind: 'coveredByRain', rainMm, useMm } : { kind: 'moist' };
 }
 
 function getDrySoilAdvice({ deficitMm }, forecast) {
   const comingDays = listDaysFrom(forecast, forecast.todayKey, LOOKAHEAD_DAY_COUNT);
-  const rainDay = comingDays.find(hasUsefulRain);
-  if (rainDay) return { kind: 'waitForRain', dayKey: rainDay.date, rainMm: rainDay.rainMm };
+  const daysAhead = comingDays.findIndex(hasUsefulRain);
+  if (daysAhead >= 0) {
+    const { date, rainMm } = comingDays[daysAhead];
+    return { kind: 'waitForRain', dayKey: date, daysAhead, rainMm };
+  }
 
   const wateringDay = comingDays[forecast.isMorning ? 0 : 1];
   if (wateringDay.minC === null || comingDays.some((day) => day.rainMm === null)) return null;

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { buildWaterLog } from '../../test/buildWaterLog';
 import { buildProfile } from '../../test/factories';
-import { buildForecast, FORECAST_NOW } from '../../test/weatherFactories';
+import { buildForecast, FORECAST_NOW } from '../../test/buildWeather';
 import { convertToQuarterInches, MM_PER_INCH } from '../units';
 import { getWateringAdvice } from './advice';
-import { createWaterLog } from './waterLog';
 
 const LAWN = { grassType: 'tallFescue', climateZone: 'transition', hemisphere: 'north', lat: 40 };
 const NEXT_MORNING = new Date('2026-06-12T01:00:00Z');
@@ -28,7 +28,7 @@ function getAdviceWithoutForecast(now, profile) {
 }
 
 function buildLog(level, dayOfJune) {
-  return createWaterLog({ id: 'log', level, now: new Date(2026, 5, dayOfJune, 7) });
+  return buildWaterLog(level, new Date(2026, 5, dayOfJune, 7));
 }
 
 describe('a dry lawn', () => {
@@ -48,6 +48,7 @@ describe('a dry lawn', () => {
     expect(getAdvice({ byOffset: { 2: { rainMm: 10 } } })).toEqual({
       kind: 'waitForRain',
       dayKey: '2026-06-13',
+      daysAhead: 2,
       rainMm: 10,
     });
   });

@@ -1,15 +1,15 @@
 import { MM_PER_INCH } from '../units';
 
-export const CONTAINER_TEST_MINUTES = 15;
-// 4 to 200 mm an hour, which spans oscillating sprinklers and fixed spray heads.
-export const CONTAINER_DEPTH_RANGE_MM = { min: 1, max: 50.8 };
+// The instructions in `watering.sprinkler.steps.run` state this duration.
+const CONTAINER_TEST_MINUTES = 15;
+// Millimetres and inches: about 4 to 200 mm an hour.
+export const CONTAINER_DEPTH_RANGES = {
+  metric: { min: 1, max: 50 },
+  imperial: { min: 0.04, max: 2 },
+};
 
 export function convertDepthToMm(value, unitSystem) {
   return unitSystem === 'imperial' ? value * MM_PER_INCH : value;
-}
-
-export function isContainerDepthInRange(depthMm) {
-  return depthMm >= CONTAINER_DEPTH_RANGE_MM.min && depthMm <= CONTAINER_DEPTH_RANGE_MM.max;
 }
 
 export function calculateSprinklerRateMmPerHour(containerDepthMm) {

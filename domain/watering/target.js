@@ -1,6 +1,7 @@
 import { LEVEL_AMOUNTS_MM } from './waterLog';
 
-export const TARGET_RANGE_MM = { min: 6, max: 100 };
+// Millimetres and inches.
+export const TARGET_RANGES = { metric: { min: 6, max: 100 }, imperial: { min: 0.25, max: 4 } };
 
 /**
  * Converts a typed target. Inches go to the nearest quarter and count as the levels do (6 mm a
@@ -13,8 +14,4 @@ export function convertTargetToMm(value, unitSystem) {
     Math.floor(quarterCount / 4) * LEVEL_AMOUNTS_MM.deep +
     (quarterCount % 4) * LEVEL_AMOUNTS_MM.light
   );
-}
-
-export function isTargetInRange(targetMm) {
-  return targetMm >= TARGET_RANGE_MM.min && targetMm <= TARGET_RANGE_MM.max;
 }

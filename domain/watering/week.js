@@ -19,15 +19,13 @@ export function listWeekLogs(logs, now) {
   );
 }
 
-/** `fraction` stops at 1 for bars and rings; `percent` shows the overage. */
 export function calculateProgress(logs, targetMm) {
   const totalMm = sumLoggedMm(logs);
   return {
     totalMm,
     targetMm,
     remainingMm: Math.max(0, targetMm - totalMm),
-    percent: Math.round((totalMm / targetMm) * 100),
-    fraction: Math.min(1, totalMm / targetMm),
+    ratio: totalMm / targetMm,
   };
 }
 

@@ -1,23 +1,20 @@
 /** @jest-environment ./test/TimeZoneEnvironment.js */
-import { buildForecast, FORECAST_NOW } from '../../test/weatherFactories';
-import { createWaterLog } from './waterLog';
+import { buildWaterLog } from '../../test/buildWaterLog';
+import { buildForecast, FORECAST_NOW } from '../../test/buildWeather';
 import { calculateProgress, listOtherWeeks, listWeekDays, listWeekLogs } from './week';
 
-// A date-time with no offset is parsed in the current time zone.
-function buildLog(localTime, level = 'light') {
-  return createWaterLog({ id: localTime, level, now: new Date(localTime) });
-}
-
 describe('calculateProgress', () => {
-  it('shows Medium and Deep as 37 mm and 148% of 25 mm, with the bar capped', () => {
-    const logs = [buildLog('2026-06-08T07:00', 'medium'), buildLog('2026-06-10T07:00', 'deep')];
+  it('shows Medium and Deep as 37 mm and 148% of 25 mm', () => {
+    const logs = [
+      buildWaterLog('medium', '2026-06-08T07:00'),
+      buildWaterLog('deep', '2026-06-10T07:00'),
+    ];
 
     expect(calculateProgress(logs, 25)).toEqual({
       totalMm: 37,
       targetMm: 25,
       remainingMm: 0,
-      percent: 148,
-      fraction: 1,
+      ratio: 1.48,
     });
   });
 });
@@ -26,8 +23,8 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kolkata'])('in %
   beforeEach(() => global.setTimeZone(timeZone));
 
   it('puts Sunday 23:59 and Monday 00:01 in different weeks', () => {
-    const sundayLog = buildLog('2026-06-07T23:59');
-    const mondayLog = buildLog('2026-06-08T00:01');
+    const sundayLog = buildWaterLog('light', '2026-06-07T23:59');
+    const mondayLog = buildWaterLog('light', '2026-06-08T00:01');
     const logs = [sundayLog, mondayLog];
 
     expect(listWeekLogs(logs, new Date('2026-06-07T23:59:30'))).toEqual([sundayLog]);
@@ -35,14 +32,17 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kolkata'])('in %
   });
 
   it('keeps a week together across New Year', () => {
-    const logs = [buildLog('2026-12-28T06:00'), buildLog('2027-01-03T22:00')];
+    const logs = [
+      buildWaterLog('light', '2026-12-28T06:00'),
+      buildWaterLog('light', '2027-01-03T22:00'),
+    ];
 
     expect(listWeekLogs(logs, new Date('2027-01-01T12:00'))).toHaveLength(2);
   });
 
   it('lists the other weeks newest first', () => {
     const logs = ['2026-05-19T07:00', '2026-06-07T23:59', '2026-06-08T00:01'].map((localTime) =>
-      buildLog(localTime),
+      buildWaterLog('light', localTime),
     );
 
     expect(listOtherWeeks(logs, new Date('2026-06-11T12:00'))).toEqual([
@@ -63,7 +63,10 @@ describe.each([
 
   it("counts Sunday 23:59 but not Monday 00:01 in Sunday's bar", () => {
     const now = new Date(`${sunday}T12:00`);
-    const logs = [buildLog(`${sunday}T23:59`, 'medium'), buildLog(`${monday}T00:01`)];
+    const logs = [
+      buildWaterLog('medium', `${sunday}T23:59`),
+      buildWaterLog('light', `${monday}T00:01`),
+    ];
 
     const days = listWeekDays(listWeekLogs(logs, now), null, now);
 
@@ -71,7 +74,10 @@ describe.each([
   });
 
   it('starts the next week at local midnight', () => {
-    const logs = [buildLog(`${sunday}T23:59`), buildLog(`${monday}T00:01`)];
+    const logs = [
+      buildWaterLog('light', `${sunday}T23:59`),
+      buildWaterLog('light', `${monday}T00:01`),
+    ];
 
     expect(listWeekLogs(logs, new Date(`${monday}T12:00`))).toEqual([logs[1]]);
   });

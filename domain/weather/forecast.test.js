@@ -1,4 +1,4 @@
-import { buildForecast, buildWeatherCache, FORECAST_NOW } from '../../test/weatherFactories';
+import { buildForecast, buildWeatherCache, FORECAST_NOW } from '../../test/buildWeather';
 import { getForecastCell, getFreshForecast, isRefreshDue, readForecast } from './forecast';
 
 const CELL = { lat: 40, lon: -83 };

@@ -1,4 +1,4 @@
-import { buildForecast } from '../../test/weatherFactories';
+import { buildForecast } from '../../test/buildWeather';
 import { listWarnings } from './warnings';
 
 function listWarningsFor(byOffset, everyDay = { rainMm: 1 }) {

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { chooseHeadline } from '../../../domain/today/headline';
+import { useTaskText } from '../../schedule/hooks/useTaskText';
+import { useUpcomingTasks } from '../../schedule/hooks/useUpcomingTasks';
+import { useProfile } from '../../shared/hooks/useProfile';
+import { useAdviceText } from '../../watering/hooks/useAdviceText';
+import { useForecast } from '../../weather/hooks/useForecast';
+
+export function useHeadline(wateringAdvice) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { freshForecast } = useForecast();
+  const occurrences = useUpcomingTasks();
+  const getTaskText = useTaskText();
+  const getAdviceText = useAdviceText();
+  const headline = chooseHeadline({ profile, freshForecast, wateringAdvice, occurrences });
+
+  switch (headline.kind) {
+    case 'water':
+      return getAdviceText(wateringAdvice).title;
+    case 'goodDay':
+      return t(`home.goodDay.${headline.activity}`);
+    case 'task':
+      return getTaskText(headline.task).title;
+    default:
+      return t(`home.headlines.${headline.kind}`);
+  }
+}

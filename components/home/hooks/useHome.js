@@ -1,0 +1,28 @@
+import { useAppStore } from '../../../stores/AppContext';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useProfile } from '../../shared/hooks/useProfile';
+import { useQuota } from '../../shared/hooks/useQuota';
+import { useSpeciesNames } from '../../shared/hooks/useSpeciesNames';
+import { useWateringWeek } from '../../watering/hooks/useWateringWeek';
+import { useHeadline } from './useHeadline';
+
+export function useHome() {
+  const { grassType, areaValue, placeLabel } = useProfile();
+  const { getGrassName } = useSpeciesNames();
+  const { formatArea } = useFormatters();
+  const { progress, advice } = useWateringWeek();
+  const headline = useHeadline(advice);
+  const quota = useQuota();
+  const unsavedScanId = useAppStore(
+    'scans',
+    (state) => state.records.find((scan) => !scan.saved)?.id,
+  );
+
+  // A label reads "Portland, OR, US".
+  const town = placeLabel?.split(',')[0];
+  const lawnSummary = [getGrassName(grassType), formatArea(areaValue), town]
+    .filter(Boolean)
+    .join(' · ');
+
+  return { headline, lawnSummary, quota, unsavedScanId, progress, advice };
+}
