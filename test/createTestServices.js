@@ -42,7 +42,7 @@ export function createTestServices({
   return {
     server,
     api: createApi({ baseUrl: 'https://api.test', photoFiles, adapter: server.adapter }),
-    billing: new FakeBilling(),
+    billing: new FakeBilling({ subscription: data?.entitlement?.entitlement }),
     dataFiles: createMemoryDataFiles(buildDataFiles(data)),
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     device: {

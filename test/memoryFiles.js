@@ -32,6 +32,8 @@ export function createMemoryPhotoFiles(initialFileNames = []) {
     getPhotoUri: (fileName) => `file:///photos/${fileName}`,
     deletePhoto: async (fileName) => fileNames.delete(fileName),
     deleteAllPhotos: async () => fileNames.clear(),
+    deleteTemporaryPhoto: jest.fn(async () => {}),
+    deleteTemporaryPhotos: jest.fn(async () => {}),
     createUploadPart: async (uri) => uri,
   };
 }

@@ -27,6 +27,9 @@ export async function createBrowserPhotoFiles() {
       urls.clear();
       await clear();
     },
+    deleteTemporaryPhoto: async (uri) => URL.revokeObjectURL(uri),
+    // Object URLs end with the page.
+    deleteTemporaryPhotos: async () => {},
     createUploadPart: async (uri) =>
       new File([await fetchBlob(uri)], 'photo.jpg', { type: 'image/jpeg' }),
   };

@@ -17,12 +17,18 @@ export async function setScenarios(page, scenarios) {
 
 /** Opens the app with `data` stored (see buildDataFiles). A reload keeps what the app has written. */
 export async function openApp(page, data) {
-  await page.addInitScript((files) => {
-    if (!sessionStorage.getItem('isSeeded')) {
-      Object.entries(files).forEach(([fileName, text]) => localStorage.setItem(fileName, text));
-      sessionStorage.setItem('isSeeded', 'true');
-    }
-  }, buildDataFiles(data));
+  await page.addInitScript(
+    (files) => {
+      if (!sessionStorage.getItem('isSeeded')) {
+        Object.entries(files).forEach(([fileName, text]) => localStorage.setItem(fileName, text));
+        sessionStorage.setItem('isSeeded', 'true');
+      }
+    },
+    {
+      ...buildDataFiles(data),
+      fakeBilling: JSON.stringify({ subscription: data?.entitlement?.entitlement }),
+    },
+  );
   await page.goto('/');
 }
 

@@ -8,7 +8,7 @@ import { useServices } from '../../../stores/AppContext';
  * asynchronous. `problem` is `cameraDenied`, `tooSmall`, `pickFailed` or null.
  */
 export function usePhotoPicker(onPicked) {
-  const { photoPicker } = useServices();
+  const { photoFiles, photoPicker } = useServices();
   const [problem, setProblem] = useState(null);
   const isPickingRef = useRef(false);
 
@@ -16,7 +16,10 @@ export function usePhotoPicker(onPicked) {
     const { status, photo } = await photoPicker.pickPhoto(source);
     if (status === 'denied') return 'cameraDenied';
     if (status === 'cancelled') return null;
-    if (isPhotoTooSmall(photo)) return 'tooSmall';
+    if (isPhotoTooSmall(photo)) {
+      await photoFiles.deleteTemporaryPhoto(photo.uri);
+      return 'tooSmall';
+    }
     await onPicked(photo);
     return null;
   }
