@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { getHemisphere } from './climate/hemisphere';
+
 export const CLIMATE_ZONES = [
   'cold',
   'maritime',
@@ -11,6 +13,12 @@ export const CLIMATE_ZONES = [
 export const HEMISPHERES = ['north', 'south'];
 export const SOIL_TYPES = ['clay', 'loam', 'sand', 'unknown'];
 export const UNIT_SYSTEMS = ['metric', 'imperial'];
+
+// In square metres and square feet.
+export const AREA_RANGES = {
+  metric: { min: 1, max: 100_000 },
+  imperial: { min: 11, max: 1_000_000 },
+};
 
 const DEFAULT_WEEKLY_WATER_TARGET_MM = 25;
 
@@ -40,7 +48,7 @@ export function createProfile({ id, language, countryCode }) {
     id,
     grassType: null,
     climateZone: null,
-    hemisphere: 'north',
+    hemisphere: getHemisphere({ lat: null, countryCode }),
     soilType: 'unknown',
     areaValue: 0,
     unitSystem: countryCode === 'US' ? 'imperial' : 'metric',
@@ -53,5 +61,16 @@ export function createProfile({ id, language, countryCode }) {
     sprinklerRateMmPerHour: null,
     avoidHerbicides: false,
     disclaimerAccepted: false,
+  };
+}
+
+/** Returns the profile fields that follow from a location. Any argument may be null. */
+export function getLocationFields({ lat, lon, label, countryCode }) {
+  return {
+    lat,
+    lon,
+    placeLabel: label,
+    countryCode,
+    hemisphere: getHemisphere({ lat, countryCode }),
   };
 }

@@ -1,5 +1,10 @@
-import { Screen } from '../../components/ui';
+import { useOpenLink } from '../../components/settings/hooks/useOpenLink';
+import { AboutView } from '../../components/settings/ui/AboutView';
+import { useServices } from '../../stores/AppContext';
 
-export function AboutScreen() {
-  return <Screen />;
+export function AboutScreen({ navigation }) {
+  const { device } = useServices();
+  const openLink = useOpenLink();
+
+  return <AboutView version={device.appVersion} onBack={navigation.goBack} onOpenLink={openLink} />;
 }

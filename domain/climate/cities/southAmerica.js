@@ -1,0 +1,36 @@
+export const SOUTH_AMERICA_CITIES = {
+  maritime: [
+    ['Bogotá', 'CO', 4.6, -74.1],
+    ['Quito', 'EC', -0.2, -78.5],
+    ['La Paz', 'BO', -16.5, -68.2],
+    ['Puerto Montt', 'CL', -41.5, -72.9],
+    ['Punta Arenas', 'CL', -53.2, -70.9],
+    ['Mar del Plata', 'AR', -38, -57.6],
+  ],
+  mediterranean: [
+    ['Lima', 'PE', -12, -77],
+    ['Antofagasta', 'CL', -23.7, -70.4],
+    ['Santiago', 'CL', -33.5, -70.6],
+    ['Mendoza', 'AR', -32.9, -68.8],
+  ],
+  subtropical: [
+    ['Belo Horizonte', 'BR', -19.9, -43.9],
+    ['São Paulo', 'BR', -23.5, -46.6],
+    ['Porto Alegre', 'BR', -30, -51.2],
+    ['Asunción', 'PY', -25.3, -57.6],
+    ['Montevideo', 'UY', -34.9, -56.2],
+    ['Córdoba', 'AR', -31.4, -64.2],
+    ['Buenos Aires', 'AR', -34.6, -58.4],
+  ],
+  tropical: [
+    ['Caracas', 'VE', 10.5, -66.9],
+    ['Medellín', 'CO', 6.3, -75.6],
+    ['Cali', 'CO', 3.4, -76.5],
+    ['Guayaquil', 'EC', -2.2, -79.9],
+    ['Santa Cruz de la Sierra', 'BO', -17.8, -63.2],
+    ['Manaus', 'BR', -3.1, -60],
+    ['Recife', 'BR', -8.1, -34.9],
+    ['Brasília', 'BR', -15.8, -47.9],
+    ['Rio de Janeiro', 'BR', -22.9, -43.2],
+  ],
+};
