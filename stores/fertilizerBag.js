@@ -1,9 +1,14 @@
 import * as z from 'zod';
 
+import { bagSchema } from '../domain/fertilizer/bag';
 import { createPersistedStore } from './persistence/persistedStore';
 
-const schema = z.object({ bag: z.looseObject({}).nullable() });
+const schema = z.object({ bag: bagSchema.nullable() });
 
+/** The last bag entered in the product calculator. */
 export function createFertilizerBagStore(storage) {
-  return createPersistedStore({ storage, name: 'fertilizerBag', schema }, () => ({ bag: null }));
+  return createPersistedStore({ storage, name: 'fertilizerBag', schema }, (set) => ({
+    bag: null,
+    setBag: (bag) => set({ bag }),
+  }));
 }

@@ -13,3 +13,6 @@ export const SCANNER_COLORS = {
   health: '#4B3B85',
   soil: '#17597F',
 };
+
+// The colours of a universal indicator, from acidic to alkaline.
+export const PH_BAND_COLORS = ['#E0524D', '#F0A03C', '#34C759', '#4A9EDB', '#7562CC'];

@@ -1,5 +1,6 @@
-import { Screen } from '../../components/ui';
+import { useSoilEntry } from '../../components/soil/hooks/useSoilEntry';
+import { SoilEntryForm } from '../../components/soil/ui/SoilEntryForm';
 
 export function SoilEntryScreen() {
-  return <Screen />;
+  return <SoilEntryForm {...useSoilEntry()} />;
 }

@@ -1,6 +1,5 @@
 export const NUTRIENTS = ['n', 'p', 'k'];
 export const NUTRIENT_LEVELS = ['low', 'medium', 'high'];
-export const EMPTY_NUTRIENT_DETAILS = { unit: null, rating: null, form: null, extractant: null };
 
 const PPM_PER_UNIT = {
   ppm: 1,
@@ -11,7 +10,7 @@ const PPM_PER_UNIT = {
 };
 const POTASSIUM_PPM_PER_CMOL = 391;
 // Mass fraction of the element in nitrate, P₂O₅ and K₂O.
-const ELEMENT_FRACTION = { n: 0.226, p: 0.436, k: 0.83 };
+export const ELEMENT_FRACTION = { n: 0.226, p: 0.436, k: 0.83 };
 
 // Each range is the medium level, in ppm of the element.
 const NITRATE_RANGE = { min: 10, max: 20 };

@@ -1,5 +1,4 @@
 import { toDayKey } from '../dates';
-import { mentionsHerbicide } from '../herbicides';
 import { createTask, getNextYearOfMonth, isHerbicideTreatment } from '../schedule/task';
 
 export const MAX_PLAN_NOTES_LENGTH = 2000;
@@ -28,15 +27,15 @@ function isDuplicate(proposal, task) {
   );
 }
 
-function createPersonalizedTask(planTask, herbicideTerms, now) {
-  const { title, notes, month, treatment } = planTask;
+function createPersonalizedTask(planTask, detectHerbicide, now) {
+  const { title, notes, reason, month, treatment } = planTask;
   return createTask({
     ...planTask,
     // The id outlasts an edit of the title, so the same proposal is recognised afterwards too.
     id: `personalized:${getNextYearOfMonth(month, now)}-${month}:${normalizeTitle(title)}`,
     source: 'personalized',
     advisesHerbicide:
-      isHerbicideTreatment(treatment) || mentionsHerbicide(`${title} ${notes}`, herbicideTerms),
+      isHerbicideTreatment(treatment) || detectHerbicide(`${title} ${notes} ${reason}`),
     createdAt: now.toISOString(),
   });
 }
@@ -45,10 +44,10 @@ function createPersonalizedTask(planTask, herbicideTerms, now) {
  * Turns the tasks of a /plan response into proposals, earliest first, without those that `tasks`
  * already holds and without herbicide treatments for a profile that avoids them.
  */
-export function createPersonalizedTasks({ planTasks, tasks, profile, herbicideTerms, now }) {
+export function createPersonalizedTasks({ planTasks, tasks, profile, detectHerbicide, now }) {
   return planTasks
     .filter(({ treatment }) => !(profile.avoidHerbicides && isHerbicideTreatment(treatment)))
-    .map((planTask) => createPersonalizedTask(planTask, herbicideTerms, now))
+    .map((planTask) => createPersonalizedTask(planTask, detectHerbicide, now))
     .filter(
       (proposal, index, proposals) =>
         ![...tasks, ...proposals.slice(0, index)].some((task) => isDuplicate(proposal, task)),

@@ -1,3 +1,4 @@
+import { mentionsHerbicide } from '../herbicides';
 import { createTask, taskSchema } from '../schedule/task';
 import { createPersonalizedTasks, listPlanScans } from './personalizedTasks';
 
@@ -18,7 +19,8 @@ function buildPlanTask(fields) {
 
 function createProposals(planTasks, { tasks = [], avoidHerbicides = false } = {}) {
   const profile = { avoidHerbicides };
-  return createPersonalizedTasks({ planTasks, tasks, profile, herbicideTerms: [], now: NOW });
+  const detectHerbicide = (text) => mentionsHerbicide(text, []);
+  return createPersonalizedTasks({ planTasks, tasks, profile, detectHerbicide, now: NOW });
 }
 
 describe('createPersonalizedTasks', () => {
