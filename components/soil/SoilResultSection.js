@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../shared/hooks/useFormatters';
-import { AddToScheduleButton } from '../treatments/AddToScheduleButton';
 import { Banner, CardList, SectionHeader } from '../ui';
 import { useSoilResult } from './hooks/useSoilResult';
 import { SoilValueSheet } from './SoilValueSheet';
@@ -48,7 +47,6 @@ export function SoilResultSection({ scan, onChangeResult }) {
         onCalculate={(target) => navigation.navigate('Calculator', { target })}
       />
       {soil.isSoilTypeAssumed && <Banner message={t('soil.amendments.unknownSoil')} />}
-      <AddToScheduleButton scan={scan} />
 
       {editedField && (
         <SoilValueSheet

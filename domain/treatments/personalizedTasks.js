@@ -1,4 +1,5 @@
 import { toDayKey } from '../dates';
+import { filterSavedScans } from '../scan/scan';
 import { createTask, getNextYearOfMonth, isHerbicideTreatment } from '../schedule/task';
 
 export const MAX_PLAN_NOTES_LENGTH = 2000;
@@ -7,8 +8,7 @@ const MAX_PLAN_SCAN_COUNT = 5;
 
 /** Returns the results of the newest saved scans, each with the day of its scan. */
 export function listPlanScans(scans) {
-  return scans
-    .filter((scan) => scan.saved)
+  return filterSavedScans(scans)
     .sort((first, second) => new Date(second.createdAt) - new Date(first.createdAt))
     .slice(0, MAX_PLAN_SCAN_COUNT)
     .map((scan) => ({ ...scan.result, scannedOn: toDayKey(new Date(scan.createdAt)) }));

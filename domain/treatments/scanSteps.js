@@ -73,7 +73,7 @@ function planWeedSteps({ result }, context) {
 function planHealthSteps({ result }, context) {
   const steps = result.issues.map((issue, index) => {
     const action = ISSUE_ACTIONS[issue.kind] ?? DEFAULT_ISSUE_ACTION;
-    const step = { ...action, key: `issue-${index}`, kind: 'treatIssue', issue };
+    const step = { ...action, key: `issue-${index}`, kind: 'treatIssue', issueIndex: index };
     return planStep(step, context, issue.severity === 'high' ? context.today : undefined);
   });
   if (steps.length === 0) return [];

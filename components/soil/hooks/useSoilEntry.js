@@ -3,29 +3,18 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createScan } from '../../../domain/scan/scan';
 import { EMPTY_SOIL_RESULT, SOIL_FIELDS } from '../../../domain/soil/soilForm';
 import { useStores } from '../../../stores/AppContext';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
+import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
 import { useSoilForm } from './useSoilForm';
-
-function createTypedScan(result) {
-  return {
-    id: randomUUID(),
-    type: 'soil',
-    imageFileName: null,
-    createdAt: new Date().toISOString(),
-    status: 'done',
-    result,
-    confidence: result.confidence,
-    saved: false,
-    advisesHerbicide: false,
-  };
-}
 
 export function useSoilEntry() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = useStores();
+  const detectHerbicide = useHerbicideDetector();
   const { hasChanges, error, getFieldProps, validateForm } = useSoilForm(EMPTY_SOIL_RESULT);
   const finish = useDiscardGuard(hasChanges);
   const [isEmpty, setIsEmpty] = useState(false);
@@ -36,7 +25,7 @@ export function useSoilEntry() {
     setIsEmpty(result !== null && !hasValue);
     if (hasValue) {
       finish(() => {
-        const scan = createTypedScan(result);
+        const scan = createScan({ id: randomUUID(), result, imageFileName: null, now: new Date(), detectHerbicide });
         stores.scans.getState().addRecord(scan);
         navigation.replace('Result', { scanId: scan.id });
       });
