@@ -13,14 +13,20 @@ function getTarget({ target = null, nitrogenGramsPerM2 } = {}) {
 
 export function CalculatorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { application, missingNutrient, areaM2, ...fields } = useCalculator(getTarget(route.params));
+  const { application, missingNutrient, areaM2, ...fields } = useCalculator(
+    getTarget(route.params),
+  );
 
   return (
     <Screen
       header={<ScreenHeader title={t('calculator.title')} onBack={navigation.goBack} />}
       keyboardDismissMode="on-drag"
     >
-      <ApplicationCard application={application} missingNutrient={missingNutrient} areaM2={areaM2} />
+      <ApplicationCard
+        application={application}
+        missingNutrient={missingNutrient}
+        areaM2={areaM2}
+      />
       <SectionHeader title={t('calculator.bag')} />
       <BagFields {...fields} />
       {application && <ApplicationDetails {...application} />}

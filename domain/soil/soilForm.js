@@ -48,7 +48,10 @@ function applyPhDraft(result, { text, method }, parseText) {
 
 function setNutrient(result, nutrient, value, details) {
   // A printed rating described the previous value, so it is not kept.
-  const nutrientDetails = { ...result.nutrientDetails, [nutrient]: { ...EMPTY_DETAILS, ...details } };
+  const nutrientDetails = {
+    ...result.nutrientDetails,
+    [nutrient]: { ...EMPTY_DETAILS, ...details },
+  };
   return { ...result, [nutrient]: value, nutrientDetails };
 }
 

@@ -25,7 +25,13 @@ export function useSoilEntry() {
     setIsEmpty(result !== null && !hasValue);
     if (hasValue) {
       finish(() => {
-        const scan = createScan({ id: randomUUID(), result, imageFileName: null, now: new Date(), detectHerbicide });
+        const scan = createScan({
+          id: randomUUID(),
+          result,
+          imageFileName: null,
+          now: new Date(),
+          detectHerbicide,
+        });
         stores.scans.getState().addRecord(scan);
         navigation.replace('Result', { scanId: scan.id });
       });

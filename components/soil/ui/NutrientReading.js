@@ -33,7 +33,9 @@ export function NutrientReading({ nutrient, value, unit, level, onEdit }) {
 
   function formatAmount() {
     const number = formatNumber(Number(value), 3);
-    return unit ? t('soil.amountWithUnit', { value: number, unit: t(`soil.units.${unit}`) }) : number;
+    return unit
+      ? t('soil.amountWithUnit', { value: number, unit: t(`soil.units.${unit}`) })
+      : number;
   }
   const amountText = isNumericValue(value) ? formatAmount() : null;
   const valueText = [amountText, levelText].filter(Boolean).join(t('common.listSeparator'));
