@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../stores/AppContext';
+import { useUpdateProfile } from '../shared/hooks/useProfile';
 import { Button, EmptyState, Screen } from '../ui';
 import { StepHeader } from './ui/StepHeader';
 
 export function DisclaimerStep({ navigation, route }) {
   const { t } = useTranslation();
-  const stores = useStores();
-
-  function finishOnboarding() {
-    const { profile, updateProfile } = stores.profile.getState();
-    stores.tasks.getState().regeneratePlan(profile, new Date());
-    updateProfile({ disclaimerAccepted: true });
-  }
+  const updateProfile = useUpdateProfile();
 
   return (
     <Screen
       header={<StepHeader step={route.name} onBack={navigation.goBack} />}
-      footer={<Button label={t('onboarding.accept')} onPress={finishOnboarding} />}
+      footer={
+        <Button
+          label={t('onboarding.accept')}
+          onPress={() => updateProfile({ disclaimerAccepted: true })}
+        />
+      }
     >
       <EmptyState
         illustration="health"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { syncReminders } from '../../../services/notifications/syncReminders';
 import { useRestartApp, useServices, useStores } from '../../../stores/AppContext';
 import { useOverlays } from '../../shared/hooks/useOverlays';
 
@@ -16,8 +17,7 @@ export function useDeleteAllData() {
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function deleteAllData() {
-    const reminders = await notifier.listScheduled();
-    await Promise.all(reminders.map((reminder) => notifier.cancel(reminder.id)));
+    await syncReminders(notifier, []);
     await photoFiles.deleteAllPhotos();
     // Last, because the stores ignore every write after it.
     storage.getState().deleteAllDocuments(KEPT_DOCUMENT_NAMES);

@@ -1,4 +1,5 @@
 import { useAppStore } from '../../../stores/AppContext';
+import { useReminderToggle } from '../../schedule/hooks/useReminderToggle';
 import { useProfile, useUpdateProfile } from '../../shared/hooks/useProfile';
 import { useDeleteAllData } from './useDeleteAllData';
 import { useProfileSummary } from './useProfileSummary';
@@ -7,14 +8,17 @@ export function useSettings() {
   const { avoidHerbicides } = useProfile();
   const updateProfile = useUpdateProfile();
   const { themePreference, setThemePreference } = useAppStore('preferences');
+  const reminderToggle = useReminderToggle();
   const { isDeleting, requestDeletion } = useDeleteAllData();
 
   return {
     summary: useProfileSummary(),
     avoidHerbicides,
+    areRemindersEnabled: reminderToggle.isEnabled,
     themePreference,
     isDeleting,
     onChangeAvoidHerbicides: (value) => updateProfile({ avoidHerbicides: value }),
+    onChangeRemindersEnabled: reminderToggle.setEnabled,
     onChangeTheme: setThemePreference,
     onDeleteAllData: requestDeletion,
   };

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '../../../styles/tokens';
+import { PlanSection } from '../../premium/PlanSection';
+import { RegenerateOffer } from '../../schedule/RegenerateOffer';
 import { Button, CardList, ListRow, Screen, ScreenHeader, SectionLabel, SwitchRow } from '../../ui';
 import { ThemePicker } from './ThemePicker';
 
@@ -20,13 +22,15 @@ const APP_ROWS = [
 export function SettingsView({
   summary,
   avoidHerbicides,
+  areRemindersEnabled,
   themePreference,
   isDeleting,
   onBack,
   onEditField,
-  onOpenWatering,
+  onEditWaterTarget,
   onOpenAbout,
   onChangeAvoidHerbicides,
+  onChangeRemindersEnabled,
   onChangeTheme,
   onDeleteAllData,
 }) {
@@ -45,6 +49,9 @@ export function SettingsView({
 
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} onBack={onBack} />}>
+      <RegenerateOffer />
+      <PlanSection />
+
       <SectionLabel label={t('settings.lawn')} />
       <CardList>
         {LAWN_ROWS.map(renderFieldRow)}
@@ -53,7 +60,7 @@ export function SettingsView({
           tone="info"
           title={t('settings.waterTarget')}
           subtitle={summary.waterTarget}
-          onPress={onOpenWatering}
+          onPress={onEditWaterTarget}
         />
         <SwitchRow
           icon="paw"
@@ -67,6 +74,13 @@ export function SettingsView({
       <SectionLabel label={t('settings.app')} />
       <CardList>
         {APP_ROWS.map(renderFieldRow)}
+        <SwitchRow
+          icon="bell-outline"
+          tone="warning"
+          title={t('schedule.reminders.name')}
+          value={areRemindersEnabled}
+          onValueChange={onChangeRemindersEnabled}
+        />
         <ListRow
           icon="information-outline"
           tone="neutral"
