@@ -1,6 +1,5 @@
-import Constants from 'expo-constants';
 import { Suspense, use } from 'react';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { App } from '../app/App';
 import { createServices } from '../services/createServices';
@@ -13,7 +12,10 @@ import { readDevSetting, writeDevSetting } from './menu/devSettings';
 const isBrowser = Platform.OS === 'web';
 
 // The server runs on the computer that serves the bundle.
-const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+const bundleUrl = isBrowser
+  ? window.location.href
+  : NativeModules.SourceCode.getConstants().scriptURL;
+const apiHost = new URL(bundleUrl).hostname;
 const apiBaseUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080}`;
 
 async function createDevServices() {

@@ -8,7 +8,7 @@ import { DevMarker } from './DevMarker';
 import { readDevSetting } from './devSettings';
 import { useServerScenarios } from './useServerScenarios';
 
-const isMarkerHidden = readDevSetting('isDevMarkerHidden');
+const isMarkerHidden = readDevSetting('hideDevMarker');
 
 function ScenarioPicker({ label, names, selectedName, isFake = true, onSelect }) {
   return (

@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isQuestionTooLong } from '../../../domain/assistant/message';
+import { useServices } from '../../../stores/AppContext';
+
+const EMPTY_DRAFT = { text: '', photoUri: null, scan: null };
+
+/** The unsent question. `attachment` is the route parameter that useAskAssistant passes. */
+export function useDraft(attachment) {
+  const { t } = useTranslation();
+  const { photoEditor, photoFiles } = useServices();
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [appliedAttachment, setAppliedAttachment] = useState(null);
+  const { text, photoUri } = draft;
+  const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
+
+  if (attachment && attachment !== appliedAttachment) {
+    setAppliedAttachment(attachment);
+    updateDraft({ ...attachment, text: text || t('assistant.scanQuestion') });
+  }
+
+  useEffect(() => {
+    if (photoUri === null) {
+      return undefined;
+    }
+    return () => {
+      photoFiles.deleteTemporaryPhoto(photoUri);
+    };
+  }, [photoFiles, photoUri]);
+
+  async function attachPhoto(pickedPhoto) {
+    const { uri } = await photoEditor.preparePhoto(pickedPhoto);
+    await photoFiles.deleteTemporaryPhoto(pickedPhoto.uri);
+    updateDraft({ photoUri: uri });
+  }
+
+  const isTooLong = isQuestionTooLong(text);
+
+  return {
+    ...draft,
+    hasAttachment: photoUri !== null || draft.scan !== null,
+    isTooLong,
+    isSendable: !isTooLong && (text.trim() !== '' || photoUri !== null),
+    setText: (nextText) => updateDraft({ text: nextText }),
+    attachPhoto,
+    removeAttachment: () => updateDraft({ photoUri: null, scan: null }),
+    clearDraft: () => setDraft(EMPTY_DRAFT),
+  };
+}
