@@ -6,7 +6,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{Names, Species};
-use crate::profile::ClimateZone;
+use crate::profile::{ClimateZone, Hemisphere, Profile};
 
 static GRASSES: LazyLock<Vec<Grass>> = LazyLock::new(|| {
     serde_json::from_str(include_str!("../../data/grasses.json")).expect("grasses.json is valid")
@@ -42,6 +42,7 @@ pub struct Range<T> {
 #[derive(Deserialize)]
 struct MowHeights {
     default: Range<u16>,
+    south: Option<Range<u16>>,
     #[serde(flatten)]
     by_zone: HashMap<ClimateZone, Range<u16>>,
 }
@@ -54,9 +55,12 @@ pub struct HerbicideTolerance {
 }
 
 impl Grass {
-    pub fn get_mow_height_mm(&self, climate_zone: Option<ClimateZone>) -> Range<u16> {
+    /// The height for the climate zone, or else for the hemisphere, or else the default.
+    pub fn get_mow_height_mm(&self, profile: &Profile) -> Range<u16> {
         let heights = &self.mow_height_mm;
-        *climate_zone.and_then(|zone| heights.by_zone.get(&zone)).unwrap_or(&heights.default)
+        let zone_height = profile.climate_zone.and_then(|zone| heights.by_zone.get(&zone).copied());
+        let is_south = matches!(profile.hemisphere, Some(Hemisphere::South));
+        zone_height.or(heights.south.filter(|_| is_south)).unwrap_or(heights.default)
     }
 }
 
@@ -67,5 +71,27 @@ impl Species for Grass {
 
     fn get_names(&self) -> &Names {
         &self.names
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn every_mowing_height_is_an_ascending_range() {
+        for Grass { names, mow_height_mm: heights, .. } in Grass::list_all() {
+            let mut ranges =
+                heights.by_zone.values().chain(&heights.south).chain([&heights.default]);
+            assert!(ranges.all(|range| range.min < range.max), "{}", names.id);
+        }
+    }
+
+    #[test]
+    fn no_herbicide_is_both_tolerated_and_injurious() {
+        for Grass { names, herbicides, .. } in Grass::list_all() {
+            let is_injurious = |ingredient| herbicides.injurious.contains(ingredient);
+            assert!(!herbicides.tolerated.iter().any(is_injurious), "{}", names.id);
+        }
     }
 }

@@ -37,7 +37,7 @@ pub fn describe_lawn(profile: &Profile) -> String {
 }
 
 fn describe_grass(grass: &Grass, profile: &Profile) -> String {
-    let height_mm = grass.get_mow_height_mm(profile.climate_zone);
+    let height_mm = grass.get_mow_height_mm(profile);
     let nitrogen = grass.annual_nitrogen_grams_per_m2;
     let (height, nitrogen) = match profile.units {
         Units::Metric => (

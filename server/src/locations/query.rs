@@ -4,12 +4,16 @@ use super::{create_search_key, postcode};
 
 /// The longest region or country that may follow a name without a comma: "New South Wales".
 const MAX_QUALIFIER_WORD_COUNT: usize = 3;
+/// Shorter prefixes match too many names to be useful.
+const MIN_PREFIX_LENGTH: usize = 3;
 const MIN_COUNTRY_NAME_LENGTH: usize = 4;
 
 /// One reading of what the user typed.
 #[derive(Debug, PartialEq)]
 pub struct SearchTerm {
     pub search_key: String,
+    /// Whether names that only start with the key match too.
+    pub is_prefix: bool,
     pub area: Option<Area>,
 }
 
@@ -29,7 +33,10 @@ pub fn parse_query(query: &str) -> Vec<SearchTerm> {
     }
     // A qualifier that the data does not know, such as "NSW", must not hide the city.
     for (name, _) in &splits {
-        terms.extend(list_terms(name, None));
+        // Whole names only, or a misspelled "San Fransisco" would find Santiago.
+        terms.extend(
+            list_terms(name, None).into_iter().map(|term| SearchTerm { is_prefix: false, ..term }),
+        );
     }
     terms
 }
@@ -53,9 +60,10 @@ fn list_terms(name: &str, area: Option<Area>) -> Vec<SearchTerm> {
     let short_forms =
         postcode::list_short_forms(&search_key).into_iter().map(|(country_code, search_key)| {
             let area = Area { region_key: None, country_codes: vec![country_code] };
-            SearchTerm { search_key, area: Some(area) }
+            SearchTerm { search_key, is_prefix: false, area: Some(area) }
         });
-    [SearchTerm { search_key, area }].into_iter().chain(short_forms).collect()
+    let is_prefix = search_key.len() >= MIN_PREFIX_LENGTH;
+    [SearchTerm { search_key, is_prefix, area }].into_iter().chain(short_forms).collect()
 }
 
 fn parse_area(qualifier: &str) -> Option<Area> {
@@ -102,7 +110,7 @@ mod tests {
         ) {
             let area = Area { region_key: None, country_codes: vec!["GB"] };
             let terms = parse_query(&format!("{outward_code}{inward_code}"));
-            let expected_term = SearchTerm { search_key: outward_code, area: Some(area) };
+            let expected_term = SearchTerm { search_key: outward_code, is_prefix: false, area: Some(area) };
             prop_assert!(terms.contains(&expected_term));
         }
     }

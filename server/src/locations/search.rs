@@ -4,8 +4,6 @@ use super::label::{Location, LocationRow, label_locations};
 use super::query::{SearchTerm, parse_query};
 
 const MAX_RESULT_COUNT: i64 = 10;
-/// Shorter prefixes match too many names to be useful.
-const MIN_PREFIX_LENGTH: usize = 3;
 
 /// Returns the matches for the first reading of `query` that has any.
 pub async fn find_locations(
@@ -27,13 +25,9 @@ async fn find_rows(
     term: SearchTerm,
     preferred_country: &str,
 ) -> sqlx::Result<Vec<LocationRow>> {
-    let SearchTerm { search_key, area } = term;
+    let SearchTerm { search_key, is_prefix, area } = term;
     // "~" sorts after every character of a key.
-    let prefix_end = if search_key.len() >= MIN_PREFIX_LENGTH {
-        format!("{search_key}~")
-    } else {
-        search_key.clone()
-    };
+    let prefix_end = if is_prefix { format!("{search_key}~") } else { search_key.clone() };
     let (region_key, country_codes) =
         area.map_or((None, None), |area| (area.region_key, Some(area.country_codes)));
     sqlx::query_as(include_str!("search.sql"))

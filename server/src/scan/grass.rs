@@ -101,9 +101,7 @@ pub async fn identify_grass(
     )?;
 
     let (scientific_name, mow_height_mm) = match answer.species.find_in_catalog() {
-        Some(grass) => {
-            (grass.names.scientific_name.clone(), grass.get_mow_height_mm(profile.climate_zone))
-        }
+        Some(grass) => (grass.names.scientific_name.clone(), grass.get_mow_height_mm(profile)),
         None => {
             let (first, second) = (answer.mow_height_min_mm, answer.mow_height_max_mm);
             let name = answer.species.scientific_name.as_ref().map(|name| name.as_str().to_owned());

@@ -1,0 +1,153 @@
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::support::{TestApp, build_city_row, build_postcode_row, import_rows};
+
+async fn spawn_app_with_cities(pool: &PgPool) -> TestApp {
+    let cities = [
+        build_city_row(1, "São Paulo", "BR.27", 10_000_000),
+        build_city_row(2, "Munich,München,ミュンヘン", "DE.02", 1_200_000),
+        build_city_row(3, "Portland", "US.OR", 600_000),
+        build_city_row(4, "Portland", "US.ME", 66_000),
+        build_city_row(5, "Portland", "AU.07", 11_000),
+        build_city_row(6, "Neustadt", "DE.08", 50_000),
+        build_city_row(7, "Neustadt", "DE.10", 16_000),
+        build_city_row(8, "Port", "CH.BE", 3000),
+        build_city_row(9, "San Francisco", "US.CA", 800_000),
+        build_city_row(10, "Santiago", "CL.12", 4_800_000),
+    ];
+    import_rows(pool, &cities).await.unwrap();
+    TestApp::spawn(pool.clone()).await
+}
+
+async fn search(app: &TestApp, query: &str) -> Vec<String> {
+    app.search_labels(&[("query", query)]).await
+}
+
+#[sqlx::test]
+async fn a_city_is_found_without_its_accents(pool: PgPool) {
+    let body =
+        spawn_app_with_cities(&pool).await.get("/locations?query=sao+paulo").await.expect_ok();
+
+    let location =
+        json!({ "label": "São Paulo, BR", "lat": 1.0, "lon": -10.0, "countryCode": "BR" });
+    assert_eq!(body, json!({ "locations": [location] }));
+}
+
+#[sqlx::test]
+async fn a_city_is_found_once_by_any_of_its_names_or_their_start(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+
+    for query in ["München", " MUNICH ", "ミュンヘン", "Münc", "mun"] {
+        assert_eq!(search(&app, query).await, ["Munich, DE"], "{query}");
+    }
+}
+
+#[sqlx::test]
+async fn namesakes_are_ordered_by_population(pool: PgPool) {
+    let labels = search(&spawn_app_with_cities(&pool).await, "portland").await;
+
+    assert_eq!(labels, ["Portland, OR, US", "Portland, ME, US", "Portland, AU"]);
+}
+
+#[sqlx::test]
+async fn the_preferred_country_ranks_first_and_excludes_none(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+
+    let labels = app.search_labels(&[("query", "portland"), ("countryCode", "au")]).await;
+
+    assert_eq!(labels, ["Portland, AU", "Portland, OR, US", "Portland, ME, US"]);
+}
+
+#[sqlx::test]
+async fn a_whole_name_ranks_above_a_larger_city_that_starts_with_it(pool: PgPool) {
+    let labels = search(&spawn_app_with_cities(&pool).await, "port, ").await;
+
+    let get_rank = |label| labels.iter().position(|other| other == label).unwrap();
+    assert!(get_rank("Port, BE, CH") < get_rank("Portland, ME, US"));
+}
+
+#[sqlx::test]
+async fn a_region_or_country_narrows_the_search(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+
+    for (query, expected_label) in [
+        ("Portland, OR", "Portland, OR, US"),
+        ("portland me", "Portland, ME, US"),
+        ("Portland, ME, US", "Portland, ME, US"),
+        ("Portland, Australia", "Portland, AU"),
+    ] {
+        assert_eq!(search(&app, query).await, [expected_label], "{query}");
+    }
+}
+
+#[sqlx::test]
+async fn an_unknown_region_does_not_hide_the_city(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+
+    assert_eq!(search(&app, "Munich, Bayern").await, ["Munich, DE"]);
+    assert_eq!(search(&app, "Munich Bayern").await, ["Munich, DE"]);
+}
+
+#[sqlx::test]
+async fn a_misspelled_name_does_not_match_by_its_first_word(pool: PgPool) {
+    assert_eq!(search(&spawn_app_with_cities(&pool).await, "San Fransisko").await, [""; 0]);
+}
+
+#[sqlx::test]
+async fn imported_region_names_are_searched_and_shown(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+    import_rows(&pool, &["US.ME\tMaine\tMaine\t1".to_owned()]).await.unwrap();
+
+    assert_eq!(search(&app, "portland, maine").await, ["Portland, Maine, US"]);
+}
+
+#[sqlx::test]
+async fn namesakes_without_region_names_show_their_coordinates(pool: PgPool) {
+    let labels = search(&spawn_app_with_cities(&pool).await, "neustadt").await;
+
+    assert_eq!(labels, ["Neustadt, DE (6.0°N 10.0°W)", "Neustadt, DE (7.0°N 10.0°W)"]);
+}
+
+#[sqlx::test]
+async fn a_postcode_is_found_as_people_type_it(pool: PgPool) {
+    let cases = [
+        ("GB", "SW1A", "sw1a 1aa"),
+        ("CA", "M5V", "M5V 3L9"),
+        ("NL", "1012", "1012 AB"),
+        ("US", "02134", "02134-1234"),
+        ("IE", "D02", "D02 X285"),
+        ("MT", "VLT", "VLT 1117"),
+        ("AR", "1636", "B1636FDA"),
+        ("SE", "186 00", "18600"),
+        ("LU", "L-4906", "4906"),
+        ("BR", "69945-000", "69945-123"),
+        ("RE", "97400 CEDEX", "97400"),
+    ];
+    import_rows(&pool, &cases.map(|(country, code, _)| build_postcode_row(country, code)))
+        .await
+        .unwrap();
+    let app = TestApp::spawn(pool).await;
+
+    for (country_code, stored_code, query) in cases {
+        assert_eq!(search(&app, query).await, [format!("{stored_code} Town, {country_code}")]);
+    }
+}
+
+#[sqlx::test]
+async fn sql_and_pattern_characters_stay_text(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+
+    for query in ["%%%", "___", "'; DROP TABLE location_names; --", "\0", "\\", " "] {
+        assert_eq!(search(&app, query).await, [""; 0], "{query}");
+    }
+}
+
+#[sqlx::test]
+async fn invalid_parameters_are_refused(pool: PgPool) {
+    let app = TestApp::spawn(pool).await;
+
+    for query in ["", "query=", "query=a&countryCode=USA", &format!("query={}", "a".repeat(101))] {
+        app.get(&format!("/locations?{query}")).await.expect_error(400, "invalidRequest");
+    }
+}
