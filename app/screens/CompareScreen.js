@@ -1,5 +1,14 @@
-import { Screen } from '../../components/ui';
+import { useComparison } from '../../components/history/hooks/useComparison';
+import { CompareView } from '../../components/history/ui/CompareView';
 
-export function CompareScreen() {
-  return <Screen />;
+export function CompareScreen({ navigation }) {
+  const comparison = useComparison();
+
+  return (
+    <CompareView
+      {...comparison}
+      onScan={() => navigation.navigate('ScanPicker', undefined, { pop: true })}
+      onBack={navigation.goBack}
+    />
+  );
 }

@@ -1,5 +1,28 @@
-import { Screen } from '../../components/ui';
+import { RecentScans } from '../../components/history/RecentScans';
+import { useScanPicker } from '../../components/scan/hooks/useScanPicker';
+import { PhotoSourceSheet } from '../../components/scan/ui/PhotoSourceSheet';
+import { ScanPickerView } from '../../components/scan/ui/ScanPickerView';
 
-export function ScanPickerScreen() {
-  return <Screen />;
+export function ScanPickerScreen({ navigation }) {
+  const picker = useScanPicker();
+
+  return (
+    <ScanPickerView
+      isOnline={picker.isOnline}
+      isPremium={picker.isPremium}
+      remainingScans={picker.remainingScans}
+      onSelectType={picker.selectType}
+      onTypeSoilValues={() => navigation.navigate('SoilEntry')}
+      onClose={navigation.goBack}
+    >
+      <RecentScans />
+      {picker.selectedType && (
+        <PhotoSourceSheet
+          type={picker.selectedType}
+          onPicked={picker.openCapture}
+          onClose={picker.clearType}
+        />
+      )}
+    </ScanPickerView>
+  );
 }

@@ -7,6 +7,6 @@ export function useScanDate() {
   const todayKey = useTodayKey();
 
   return function getScanDate(scan) {
-    return formatRelativeDay(new Date(scan.createdAt), todayKey);
+    return formatRelativeDay(scan.createdAt, todayKey);
   };
 }

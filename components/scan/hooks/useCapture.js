@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../../stores/AppContext';
+import { useIsOnline } from '../../shared/hooks/useEnvironment';
+import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useCrop } from './useCrop';
+import { useScanQuotaGuard } from './useScanQuotaGuard';
+import { useScanRequest } from './useScanRequest';
+
+/** Crops and analyses a picked `photo`, whose cache file is deleted on unmount. */
+export function useCapture({ initialType, photo }) {
+  const navigation = useNavigation();
+  const { haptics, photoFiles } = useServices();
+  const { openPaywall } = useOverlays();
+  const runWithinQuota = useScanQuotaGuard();
+  const isOnline = useIsOnline();
+  const cropState = useCrop(photo);
+  const [type, setType] = useState(initialType);
+
+  const { isPending, errorCode, startScan, cancelScan } = useScanRequest({
+    onSuccess(scan) {
+      haptics.playSuccess();
+      navigation.replace('Result', { scanId: scan.id });
+    },
+    onError(code) {
+      if (code === 'dailyLimitReached') {
+        openPaywall({ reason: 'dailyLimit' });
+      }
+    },
+  });
+
+  useEffect(
+    () => () => {
+      photoFiles.deleteTemporaryPhoto(photo.uri);
+    },
+    [photoFiles, photo.uri],
+  );
+
+  return {
+    type,
+    needsTypeChoice: initialType === null,
+    cropState,
+    isOnline,
+    isPending,
+    errorCode,
+    onSelectType: setType,
+    onAnalyse: () => runWithinQuota(() => startScan({ type, photo, edits: cropState.edits })),
+    onCancel: cancelScan,
+    onReplacePhoto: (newPhoto) => navigation.setParams({ type, photo: newPhoto }),
+  };
+}

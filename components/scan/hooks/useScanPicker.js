@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useIsOnline } from '../../shared/hooks/useEnvironment';
+import { useQuota } from '../../shared/hooks/useQuota';
+import { useScanQuotaGuard } from './useScanQuotaGuard';
+
+export function useScanPicker() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { isPremium, remainingScans } = useQuota();
+  const runWithinQuota = useScanQuotaGuard();
+  const [selectedType, setSelectedType] = useState(null);
+
+  function openCapture(photo) {
+    setSelectedType(null);
+    navigation.navigate('Capture', { type: selectedType, photo });
+  }
+
+  return {
+    isOnline,
+    isPremium,
+    remainingScans,
+    selectedType,
+    selectType: (type) => runWithinQuota(() => setSelectedType(type)),
+    clearType: () => setSelectedType(null),
+    openCapture,
+  };
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+
+import { createScan } from '../../../domain/scan/scan';
+import { useServices, useStores } from '../../../stores/AppContext';
+import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
+import { useProfile } from '../../shared/hooks/useProfile';
+import { useQuota } from '../../shared/hooks/useQuota';
+
+const rethrowWithCode = (code) => (cause) => {
+  throw Object.assign(new Error(`Scan failed with code ${code}.`, { cause }), { code });
+};
+
+/**
+ * Sends a photo for analysis, then stores and counts the scan. `errorCode` is an ApiError's code,
+ * `editFailed`, `saveFailed` or null. Cancelling or unmounting drops a late answer.
+ */
+export function useScanRequest({ onSuccess, onError }) {
+  const { api, photoEditor, photoFiles } = useServices();
+  const stores = useStores();
+  const profile = useProfile();
+  const { countScan } = useQuota();
+  const detectHerbicide = useHerbicideDetector();
+  const [isPending, setIsPending] = useState(false);
+  const [errorCode, setErrorCode] = useState(null);
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function analysePhoto({ type, photo, edits }, signal) {
+    const { uri } = await photoEditor
+      .preparePhoto(photo, edits)
+      .catch(rethrowWithCode('editFailed'));
+    try {
+      const result = await api.scanPhoto({ type, photoUri: uri, profile, signal });
+      const imageFileName = await photoFiles.savePhoto(uri).catch(rethrowWithCode('saveFailed'));
+      return { result, imageFileName };
+    } finally {
+      await photoFiles.deleteTemporaryPhoto(uri);
+    }
+  }
+
+  async function startScan(request) {
+    if (controllerRef.current) {
+      return;
+    }
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    setErrorCode(null);
+    setIsPending(true);
+
+    try {
+      const analysis = await analysePhoto(request, signal);
+      if (signal.aborted) {
+        await photoFiles.deletePhoto(analysis.imageFileName);
+        return;
+      }
+      const scan = createScan({ ...analysis, id: randomUUID(), now: new Date(), detectHerbicide });
+      // Stored first, so that a scan is never counted without its result.
+      stores.scans.getState().addRecord(scan);
+      countScan();
+      onSuccess(scan);
+    } catch (error) {
+      if (!signal.aborted) {
+        stopScan();
+        setErrorCode(error.code ?? 'serverError');
+        onError(error.code);
+      }
+    }
+  }
+
+  function stopScan() {
+    controllerRef.current?.abort();
+    controllerRef.current = null;
+    setIsPending(false);
+  }
+
+  return { isPending, errorCode, startScan, cancelScan: stopScan };
+}

@@ -1,0 +1,113 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../../styles/theme';
+import { SPACING } from '../../../styles/tokens';
+import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
+import { Banner, Button, Text } from '../../ui';
+import { OfflineBanner } from './OfflineBanner';
+
+const PHOTO_ERROR_KEYS = { editFailed: 'photos.pickFailed', saveFailed: 'photos.saveFailed' };
+
+// Sending the same photo again is unlikely to help with these.
+const UNUSABLE_PHOTO_CODES = [
+  'editFailed',
+  'imageTooSmall',
+  'payloadTooLarge',
+  'subjectNotFound',
+  'unsupportedImage',
+];
+
+// The button that had the screen reader's focus is replaced when the status changes.
+function useAnnouncement(message) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+export function CaptureProgress({ onCancel }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  useAnnouncement(t('scan.analysing'));
+
+  // The status takes the position of the Analyse button, so that a double tap does not cancel.
+  return (
+    <>
+      <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
+      <View accessible role="progressbar" aria-label={t('scan.analysing')} style={styles.progress}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Text variant="row" style={styles.progressText}>
+          {t('scan.analysing')}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function ErrorBanner({ errorCode }) {
+  const { t } = useTranslation();
+  const getApiErrorMessage = useApiErrorMessage();
+  const photoErrorKey = PHOTO_ERROR_KEYS[errorCode];
+  const message = photoErrorKey ? t(photoErrorKey) : getApiErrorMessage(errorCode);
+  useAnnouncement(message);
+
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      message={message}
+      detail={t('scan.noScanUsed')}
+    />
+  );
+}
+
+function CaptureNotice({ type, isOnline, isCropTooSmall, errorCode }) {
+  const { t } = useTranslation();
+
+  if (!isOnline) return <OfflineBanner />;
+  if (isCropTooSmall) return <Banner tone="warning" icon="crop" message={t('crop.tooSmall')} />;
+  if (errorCode) return <ErrorBanner errorCode={errorCode} />;
+  return (
+    <View style={styles.hint}>
+      <Text color="secondaryText" isCentered>
+        {type === 'soil' ? t('crop.soilHint') : t('crop.hint')}
+      </Text>
+    </View>
+  );
+}
+
+export function CaptureActions({ onAnalyse, onChooseAnotherPhoto, ...status }) {
+  const { t } = useTranslation();
+  const { type, isOnline, isCropTooSmall, errorCode } = status;
+  const isPhotoUnusable = UNUSABLE_PHOTO_CODES.includes(errorCode);
+
+  return (
+    <>
+      <CaptureNotice {...status} />
+      {isPhotoUnusable && (
+        <Button icon="camera" label={t('scan.anotherPhoto')} onPress={onChooseAnotherPhoto} />
+      )}
+      <Button
+        variant={isPhotoUnusable ? 'secondary' : 'primary'}
+        icon={errorCode ? 'refresh' : 'line-scan'}
+        label={errorCode ? t('common.retry') : t('scan.analyse')}
+        disabled={!isOnline || isCropTooSmall || type === null}
+        onPress={onAnalyse}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the controls that replace them, so that the photo does not move.
+  hint: { minHeight: 44, justifyContent: 'center' },
+  progress: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
+  progressText: { flexShrink: 1 },
+});

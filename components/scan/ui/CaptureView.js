@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SCAN_TYPES } from '../../../domain/scan/scan';
+import { Banner, Chip, IconButton, Row, Screen, ScreenHeader } from '../../ui';
+import { CaptureActions, CaptureProgress } from './CaptureFooter';
+import { CropStage } from './CropStage';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+
+function ScannerChoice({ selectedType, disabled, onSelect }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Banner icon="camera-outline" message={t('scan.chooseScanner')} />
+      <Row role="radiogroup">
+        {SCAN_TYPES.map((type) => (
+          <Chip
+            key={type}
+            label={t(`history.filters.${type}`)}
+            isSelected={type === selectedType}
+            disabled={disabled}
+            onPress={() => onSelect(type)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+export function CaptureView({
+  type,
+  needsTypeChoice,
+  photo,
+  cropState,
+  isOnline,
+  isPending,
+  errorCode,
+  onSelectType,
+  onAnalyse,
+  onCancel,
+  onReplacePhoto,
+  onBack,
+}) {
+  const { t } = useTranslation();
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+
+  const editButtons = (
+    <>
+      <IconButton
+        icon="arrow-expand-all"
+        label={t('crop.reset')}
+        disabled={isPending || !cropState.isEdited}
+        onPress={cropState.resetEdits}
+      />
+      <IconButton
+        icon="rotate-right"
+        label={t('crop.rotate')}
+        disabled={isPending}
+        onPress={cropState.rotatePhoto}
+      />
+    </>
+  );
+  const title = type ? t(`scan.types.${type}`) : t('tabs.scan');
+
+  return (
+    <Screen
+      alwaysBounceVertical={false}
+      header={<ScreenHeader title={title} actions={editButtons} onBack={onBack} />}
+      footer={
+        isPending ? (
+          <CaptureProgress onCancel={onCancel} />
+        ) : (
+          <CaptureActions
+            type={type}
+            isOnline={isOnline}
+            isCropTooSmall={cropState.isTooSmall}
+            errorCode={errorCode}
+            onAnalyse={onAnalyse}
+            onChooseAnotherPhoto={() => setIsSourceSheetOpen(true)}
+          />
+        )
+      }
+    >
+      {needsTypeChoice && (
+        <ScannerChoice selectedType={type} disabled={isPending} onSelect={onSelectType} />
+      )}
+      <CropStage
+        photo={photo}
+        {...cropState.edits}
+        cropPixels={cropState.cropPixels}
+        isAnalysing={isPending}
+        onChangeCrop={cropState.setCrop}
+      />
+      {isSourceSheetOpen && (
+        <PhotoSourceSheet
+          type={type}
+          onPicked={onReplacePhoto}
+          onClose={() => setIsSourceSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

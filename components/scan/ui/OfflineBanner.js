@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../ui';
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  return <Banner tone="warning" icon="wifi-off" message={t('scan.offline')} />;
+}

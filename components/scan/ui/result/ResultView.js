@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { isScanUncertain } from '../../../../domain/scan/scan';
+import { RADIUS, SPACING } from '../../../../styles/tokens';
+import { Disclaimer } from '../../../shared/ui/Disclaimer';
+import { HerbicideWarning } from '../../../shared/ui/HerbicideWarning';
+import { StoredPhoto } from '../../../shared/ui/StoredPhoto';
+import { SoilResultSection } from '../../../soil/SoilResultSection';
+import { AddToScheduleButton } from '../../../treatments/AddToScheduleButton';
+import { Banner, Button, HeroScreen, IconButton, Sheet } from '../../../ui';
+import { ScanPhoto } from '../ScanPhoto';
+import { Alternatives } from './Alternatives';
+import { GrassSection } from './GrassSection';
+import { HealthSection } from './HealthSection';
+import { ResultHeading } from './ResultHeading';
+import { WeedSection } from './WeedSection';
+
+// Ratios of the window's height.
+const HERO_HEIGHT_RATIO = 0.28;
+const SOIL_HERO_HEIGHT_RATIO = 0.2;
+const FULL_PHOTO_HEIGHT_RATIO = 0.68;
+
+function ResultFooter({ isReadOnly, isSaved, onAskAssistant, onSave }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.footer}>
+      <Button
+        variant="secondary"
+        label={t('result.askAssistant')}
+        style={styles.askButton}
+        onPress={onAskAssistant}
+      />
+      {!isReadOnly && (
+        <Button
+          label={isSaved ? t('result.saved') : t('common.save')}
+          disabled={isSaved}
+          style={styles.saveButton}
+          onPress={onSave}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ResultView({
+  scan,
+  advice,
+  isReadOnly,
+  onSave,
+  onDelete,
+  onAskAssistant,
+  onChangeResult,
+  onChooseAlternative,
+  onBack,
+}) {
+  const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const [isPhotoOpen, setIsPhotoOpen] = useState(false);
+  const { type, imageFileName } = scan;
+  const { result } = advice;
+
+  const toolbar = (
+    <>
+      <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />
+      <View style={styles.spacer} />
+      {imageFileName !== null && (
+        <IconButton
+          icon="arrow-expand"
+          label={t('result.viewPhoto')}
+          onPress={() => setIsPhotoOpen(true)}
+        />
+      )}
+      {isReadOnly && (
+        <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={onDelete} />
+      )}
+    </>
+  );
+
+  return (
+    <HeroScreen
+      isHeroDark
+      hero={<ScanPhoto scan={scan} illustrationWidth={120} style={styles.hero} />}
+      heroHeight={windowHeight * (type === 'soil' ? SOIL_HERO_HEIGHT_RATIO : HERO_HEIGHT_RATIO)}
+      toolbar={toolbar}
+      footer={
+        <ResultFooter
+          isReadOnly={isReadOnly}
+          isSaved={scan.saved}
+          onAskAssistant={onAskAssistant}
+          onSave={onSave}
+        />
+      }
+    >
+      <ResultHeading scan={scan} hasDate={isReadOnly} />
+      {isScanUncertain(scan) && (
+        <Banner tone="warning" icon="help-circle-outline" message={t('result.uncertain')} />
+      )}
+      {!isReadOnly && result.alternatives?.length > 0 && (
+        <Alternatives type={type} species={result.alternatives} onChoose={onChooseAlternative} />
+      )}
+      {advice.isHerbicideShown && <HerbicideWarning />}
+      {advice.isHerbicideHidden && (
+        <Banner tone="primary" icon="leaf" message={t('result.noHerbicides')} />
+      )}
+
+      {type === 'grass' && <GrassSection result={result} />}
+      {type === 'weed' && <WeedSection result={result} />}
+      {type === 'health' && <HealthSection issues={result.issues} />}
+      {type === 'soil' && (
+        <SoilResultSection scan={scan} onChangeResult={isReadOnly ? undefined : onChangeResult} />
+      )}
+      {type !== 'grass' && <AddToScheduleButton scan={scan} />}
+      <Disclaimer />
+
+      {isPhotoOpen && (
+        <Sheet title={t(`scan.types.${type}`)} onClose={() => setIsPhotoOpen(false)}>
+          <StoredPhoto
+            fileName={imageFileName}
+            contentFit="contain"
+            style={{ height: windowHeight * FULL_PHOTO_HEIGHT_RATIO, borderRadius: RADIUS.card }}
+          />
+        </Sheet>
+      )}
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flex: 1 },
+  spacer: { flex: 1, pointerEvents: 'none' },
+  footer: { flexDirection: 'row', gap: SPACING.sm },
+  askButton: { flex: 1 },
+  saveButton: { minWidth: 96, maxWidth: '45%' },
+});
