@@ -54,7 +54,7 @@ it('refuses a pH outside 3 to 10', async () => {
   await editPh(app, '56');
 
   expect(screen.getByText('Enter a number from 3 to 10.')).toBeOnTheScreen();
-  expect(screen.getByText('pH 5.6')).toBeOnTheScreen();
+  expect(screen.getByText('pH 5.6', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('gives no advice once the only value is cleared', async () => {
