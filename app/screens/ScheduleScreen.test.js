@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTask } from '../../test/buildTask';
+import { buildWeatherCache, FORECAST_NOW } from '../../test/buildWeather';
+import { COLUMBUS } from '../../test/factories';
 import { press, renderApp } from '../../test/renderApp';
 
 function renderSchedule({ month, tasks, profile, ...options } = {}) {
@@ -81,6 +83,16 @@ describe('the month', () => {
     await renderSchedule({ month: 1, tasks: [task] });
 
     expect(screen.getByText('Needs a check')).toBeOnTheScreen();
+  });
+
+  it("shows a task's best day from the forecast", async () => {
+    const mowing = buildTask({ category: 'mowing', month: 6 });
+    const cache = buildWeatherCache({ byOffset: { 0: { rainMm: 12 } } });
+    const data = { profile: COLUMBUS, tasks: { tasks: [mowing] }, weather: { cache } };
+
+    await renderSchedule({ now: FORECAST_NOW, isOnline: false, data });
+
+    expect(screen.getByText(/^Best day/)).toBeOnTheScreen();
   });
 
   it('offers a next step when it is empty', async () => {
@@ -216,13 +228,25 @@ describe('the task form', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  it('warns of a conflict before the task is saved', async () => {
+    const app = await renderSchedule({ month: 1 });
+    await startTask(app, 'Winter feed');
+
+    await press(app, 'Fertilizing', 'radio');
+
+    expect(screen.getByText(/Your grass is dormant in January/)).toBeOnTheScreen();
+  });
+
   it('asks before it discards typed text', async () => {
     const app = await renderSchedule();
     await startTask(app, 'Edge paths');
 
     await press(app, 'Close');
 
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    // The dialog is a native window of its own, which the test renderer takes for hidden by the sheet.
+    expect(
+      screen.getByText('Discard your changes?', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it('makes an edited standard task custom', async () => {

@@ -6,7 +6,7 @@ const DEFAULT_CLIMATE_ZONE = 'transition';
 
 // Northern hemisphere, January to December.
 const TYPICAL_MEAN_TEMPERATURES_C = {
-  cold: [-5, -3, 3, 10, 16, 21, 24, 23, 18, 12, 5, -2],
+  cold: [-5, -3, 3, 11, 16, 21, 24, 23, 18, 12, 5, -2],
   maritime: [5, 5, 7, 10, 13, 16, 18, 18, 15, 12, 8, 6],
   transition: [4, 6, 10, 16, 20, 25, 27, 26, 22, 16, 10, 6],
   mediterranean: [9, 11, 13, 15, 19, 23, 25, 25, 23, 18, 13, 9],

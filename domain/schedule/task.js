@@ -43,6 +43,10 @@ export const taskSchema = z.object({
   completedYear: z.int().nullable(),
 });
 
+export function hasFullMonthWindow({ window: { firstDay, lastDay } }) {
+  return firstDay === FULL_MONTH_WINDOW.firstDay && lastDay === FULL_MONTH_WINDOW.lastDay;
+}
+
 export function isHerbicideTreatment(treatment) {
   return treatment === 'preEmergent' || treatment === 'postEmergent';
 }

@@ -1,11 +1,17 @@
 import { regenerateTasks } from '../../domain/schedule/plan';
 import { buildTask } from '../../test/buildTask';
-import { buildProfile, TEST_NOW } from '../../test/factories';
+import { buildWeatherCache } from '../../test/buildWeather';
+import { buildProfile, COLUMBUS, TEST_DAY_KEY, TEST_NOW } from '../../test/factories';
 import { press, test } from '../support/app';
 import { captureScreen, openApp, scrollDown, translate } from './capture';
 
-const LAWN = { climateZone: 'cold', soilType: 'clay' };
+const LAWN = { ...COLUMBUS, climateZone: 'cold', soilType: 'clay' };
 const PLAN_PROFILE = buildProfile(LAWN);
+const WEATHER_CACHE = buildWeatherCache({
+  fetchedAt: TEST_NOW,
+  todayKey: TEST_DAY_KEY,
+  byOffset: { 0: { rainMm: 12 } },
+});
 const OWN_TASKS = [
   buildTask({
     source: 'personalized',
@@ -33,6 +39,7 @@ function openPlan(page, profileChanges) {
   return openSchedule(page, {
     profile: { ...LAWN, ...profileChanges },
     tasks: { tasks: regenerateTasks(OWN_TASKS, PLAN_PROFILE, TEST_NOW), planProfile: PLAN_PROFILE },
+    weather: { cache: WEATHER_CACHE },
   });
 }
 
@@ -49,6 +56,13 @@ test('month', async ({ page }) => {
   await press(page, translate('taskRules.titles.springCleanup'), 'checkbox');
   await scrollDown(page, 2000);
   await captureScreen(page, 'schedule-end');
+});
+
+test('up next', async ({ page }) => {
+  await openPlan(page);
+  await press(page, translate('tabs.home'), 'tab');
+  await scrollDown(page, 2000);
+  await captureScreen(page, 'schedule-up-next');
 });
 
 test('herbicide task', async ({ page }) => {

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { parseDayKey } from '../../../domain/dates';
 import { isRoutineTask } from '../../../domain/schedule/rules';
+import { hasFullMonthWindow } from '../../../domain/schedule/task';
 import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 
 /** Returns a function from an occurrence to the text of its due window or completion day. */
 export function useDueText() {
   const { t } = useTranslation();
-  const { formatDay, formatDayRange, formatFullDate, formatRelativeDay } = useFormatters();
+  const { formatDay, formatDayRange, formatFullDate, formatMonth, formatRelativeDay } =
+    useFormatters();
   const todayKey = useTodayKey();
 
   return function getDueText({ task, year, startDay, endDay, status }) {
@@ -22,6 +24,6 @@ export function useDueText() {
     if (status === 'due' && !isRoutineTask(task)) {
       return t('tasks.dueBy', { date: formatDay(endDay) });
     }
-    return formatDayRange(startDay, endDay);
+    return hasFullMonthWindow(task) ? formatMonth(task.month) : formatDayRange(startDay, endDay);
   };
 }

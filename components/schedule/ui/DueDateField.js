@@ -48,6 +48,7 @@ export function DueDateField({ task, onChange }) {
             tone="neutral"
             title={task.dueDate ? formatFullDate(task.dueDate) : t('tasks.form.date')}
             subtitle={task.year === null && t('tasks.form.yearly')}
+            trailing={task.dueDate ? false : undefined}
             onPress={togglePicker}
           />
         </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MONTHS } from '../../../domain/schedule/months';
 import { createStylesHook } from '../../../styles/theme';
 import { SPACING } from '../../../styles/tokens';
+import { PersonalizeChip } from '../../personalize/PersonalizeChip';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { Card, Row, Text } from '../../ui';
 
@@ -17,17 +18,20 @@ export function GrowthCard({ month, growth, phase, completedCount, taskCount }) 
   const styles = useStyles();
 
   return (
-    <Card>
-      <Row style={styles.header}>
+    <Card style={styles.card}>
+      <Row>
         <View style={styles.heading}>
           <Text variant="row">{t(`schedule.phases.${phase}`)}</Text>
-          <Text variant="caption" color="secondaryText">
-            {t('schedule.progress', {
-              completed: formatNumber(completedCount),
-              total: formatNumber(taskCount),
-            })}
-          </Text>
+          {taskCount > 0 && (
+            <Text variant="caption" color="secondaryText">
+              {t('schedule.progress', {
+                completed: formatNumber(completedCount),
+                total: formatNumber(taskCount),
+              })}
+            </Text>
+          )}
         </View>
+        <PersonalizeChip />
       </Row>
       <View accessible role="img" aria-label={t('schedule.growthChart')} style={styles.chart}>
         {MONTHS.map((barMonth) => (
@@ -55,7 +59,7 @@ export function GrowthCard({ month, growth, phase, completedCount, taskCount }) 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  header: { alignItems: 'flex-start' },
+  card: { paddingTop: SPACING.md, gap: SPACING.sm },
   heading: { flexGrow: 1, flexBasis: 130 },
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
   column: { flex: 1, gap: 6 },

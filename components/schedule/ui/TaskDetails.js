@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useProfile } from '../../shared/hooks/useProfile';
 import { HerbicideWarning } from '../../shared/ui/HerbicideWarning';
+import { ConflictNotice } from '../../treatments/ConflictNotice';
 import { Button, CardList, ListRow, Row, SwitchRow } from '../../ui';
+import { BestDayNote } from '../../weather/BestDayNote';
 import { CATEGORY_BADGES } from '../categoryBadges';
 import { useDueText } from '../hooks/useDueText';
 import { TaskTags } from './TaskTags';
@@ -32,6 +34,8 @@ export function TaskDetails({
     <>
       <TaskTags occurrence={occurrence} />
       {hasHerbicideWarning && <HerbicideWarning />}
+      {!isCompleted && <ConflictNotice task={task} />}
+      {!isCompleted && <BestDayNote task={task} />}
       <CardList>
         <ListRow
           {...CATEGORY_BADGES[task.category]}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TASK_CATEGORIES } from '../../../domain/schedule/task';
 import { CATEGORY_TREATMENTS } from '../../../domain/schedule/taskForm';
 import { SCREEN_MARGIN, SPACING } from '../../../styles/tokens';
+import { ConflictNotice } from '../../treatments/ConflictNotice';
 import { Button, CardList, SwitchRow, Text, TextField } from '../../ui';
 import { CATEGORY_BADGES } from '../categoryBadges';
 import { useTaskForm } from '../hooks/useTaskForm';
@@ -98,6 +99,7 @@ export function TaskForm(props) {
         error={errors.notes}
         onChangeText={(notes) => onChange({ notes })}
       />
+      <ConflictNotice task={draftTask} />
       <Button label={t('common.save')} onPress={onSave} />
     </>
   );

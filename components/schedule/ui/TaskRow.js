@@ -5,7 +5,16 @@ import { IconBadge, SelectionMark, Text, Touchable } from '../../ui';
 import { CATEGORY_BADGES } from '../categoryBadges';
 import { TaskTags } from './TaskTags';
 
-export function TaskRow({ occurrence, title, subtitle, hasConflict, onOpen, onToggle }) {
+export function TaskRow({
+  occurrence,
+  title,
+  subtitle,
+  bestDay,
+  hasConflict,
+  hasHerbicide,
+  onOpen,
+  onToggle,
+}) {
   const isCompleted = occurrence.status === 'completed';
 
   return (
@@ -23,7 +32,17 @@ export function TaskRow({ occurrence, title, subtitle, hasConflict, onOpen, onTo
           <Text variant="caption" color="secondaryText">
             {subtitle}
           </Text>
-          <TaskTags occurrence={occurrence} hasConflict={hasConflict} style={styles.tags} />
+          {Boolean(bestDay) && (
+            <Text variant="captionStrong" color="primary">
+              {bestDay}
+            </Text>
+          )}
+          <TaskTags
+            occurrence={occurrence}
+            hasConflict={hasConflict}
+            hasHerbicide={hasHerbicide}
+            style={styles.tags}
+          />
         </View>
       </Touchable>
       <Touchable

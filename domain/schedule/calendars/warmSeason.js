@@ -117,7 +117,7 @@ export const WARM_SEASON_CALENDARS = {
     ['aerate', MAY, 15, 31],
     ['topdress', MAY, 15, 31],
     ['water', JUN],
-    ['sowPatches', JUN, 1, 30],
+    ['sowPatches', JUN],
     ['summerFeed', JUN, 1, 15],
     ['water', JUL],
     ['summerFeed', JUL, 15, 31],
