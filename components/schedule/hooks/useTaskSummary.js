@@ -21,18 +21,20 @@ export function useTaskSummary() {
     const { task, status } = occurrence;
     const { title, amount } = getTaskText(task);
     const dueText = getDueText(occurrence);
-    if (status === 'completed' || status === 'missed') return { title, subtitle: dueText };
+    if (status === 'completed') return { title, subtitle: dueText };
 
     const interval =
       task.mowing && (task.mowing.isWeekly ? t('tasks.weekly') : t('tasks.fortnightly'));
-    const bestDayKey = findBestDay(occurrence, planContext.profile, freshForecast)?.dayKey;
+    const hasConflict = findTaskConflicts({ task, ...planContext }).length > 0;
+    const isAdvisable = status !== 'missed' && !hasConflict;
+    const bestDayKey = isAdvisable && findBestDay(occurrence, planContext.profile, freshForecast)?.dayKey;
     return {
       title,
       subtitle: [dueText, amount ?? interval].filter(Boolean).join(' · '),
       bestDay:
         bestDayKey && t('bestDay.day', { day: getDayName(bestDayKey, freshForecast.todayKey) }),
-      hasConflict: findTaskConflicts({ task, ...planContext }).length > 0,
-      hasHerbicide: task.advisesHerbicide,
+      hasConflict,
+      hasHerbicide: task.advisesHerbicide && !hasConflict,
     };
   };
 }

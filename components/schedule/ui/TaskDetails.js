@@ -47,7 +47,7 @@ export function TaskDetails({
             icon="scale"
             tone="neutral"
             title={text.amount ?? text.rate}
-            subtitle={areaText && `${areaText} · ${text.rate}`}
+            subtitle={areaText && `${areaText}\n${text.rate}`}
           />
         )}
         {task.treatment === 'nitrogen' && (

@@ -83,7 +83,7 @@ export const WARM_SEASON_CALENDARS = {
     ['water', APR],
     ['springFeed', APR, 15, 30],
     ['water', MAY],
-    ['sprayWeeds', MAY, 1, 20],
+    ['sprayWeeds', MAY, 1, 15],
     ['water', JUN],
     ['dethatch', JUN, 1, 20],
     ['aerate', JUN, 1, 20],
