@@ -116,7 +116,6 @@ async fn complete_chat(
         state.last_request = (headers, body.clone());
         (state.scenario, state.latency, state.handler.clone())
     };
-    let request = CompletionRequest::parse(body);
     let latency =
         if scenario == ModelScenario::Delayed { DELAYED_SCENARIO_LATENCY } else { latency };
     if !latency.is_zero() {
@@ -124,7 +123,7 @@ async fn complete_chat(
     }
     match handler {
         Some(handler) => handler().await,
-        None => create_response(&request, scenario),
+        None => create_response(&CompletionRequest::parse(&body), scenario),
     }
 }
 
@@ -135,8 +134,8 @@ struct CompletionRequest {
 }
 
 impl CompletionRequest {
-    fn parse(body: Bytes) -> Self {
-        let request: Value = serde_json::from_slice(&body).expect("the request is JSON");
+    fn parse(body: &[u8]) -> Self {
+        let request: Value = serde_json::from_slice(body).expect("the request is JSON");
         let system_prompt = request["messages"][0]["content"].as_str().unwrap_or_default();
         Self {
             is_streamed: request["stream"] == true,
