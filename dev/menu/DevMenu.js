@@ -8,7 +8,7 @@ import { DevMarker } from './DevMarker';
 import { readDevSetting } from './devSettings';
 import { useServerScenarios } from './useServerScenarios';
 
-const isMarkerHidden = readDevSetting('hideDevMarker');
+const isMarkerHidden = readDevSetting('isDevMarkerHidden');
 
 function ScenarioPicker({ label, names, selectedName, isFake = true, onSelect }) {
   return (
