@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { MAX_LOCATION_QUERY_LENGTH } from '../../services/api/locations';
 import { useServices } from '../../stores/AppContext';
 import { QuestionLayout } from '../profile/ui/QuestionLayout';
-import { CardList, IconButton, ListRow, TextField } from '../ui';
+import { CardList, IconButton, ListRow, TextField, useIsKeyboardVisible } from '../ui';
 import { useDevicePosition } from './hooks/useDevicePosition';
 import { useLocationEditor } from './hooks/useLocationEditor';
 import { useLocationLabel } from './hooks/useLocationLabel';
@@ -12,11 +12,13 @@ import { useLocationSearch } from './hooks/useLocationSearch';
 import { DevicePositionButton } from './ui/DevicePositionButton';
 import { LocationCredit } from './ui/LocationCredit';
 import { LocationResults } from './ui/LocationResults';
+import { MapIllustration } from './ui/MapIllustration';
 
 /** Choosing a location submits at once, as `onSubmit({ needsClimateCheck })`. */
 export function LocationQuestion(layoutProps) {
   const { t } = useTranslation();
   const { device } = useServices();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const locationLabel = useLocationLabel();
   const search = useLocationSearch();
   const { saveLocation, removeLocation } = useLocationEditor(layoutProps.onSubmit);
@@ -30,10 +32,11 @@ export function LocationQuestion(layoutProps) {
 
   const skipProps = { submitLabel: t('location.skip'), submitVariant: 'secondary' };
   // While the user types, only the search is shown, so that its results clear the keyboard.
-  const isSearching = search.text !== '';
+  const isSearching = search.text !== '' || isKeyboardVisible;
 
   return (
     <QuestionLayout {...layoutProps} {...(!locationLabel && skipProps)} isCompact={isSearching}>
+      {!isSearching && !locationLabel && <MapIllustration />}
       {!isSearching && Boolean(locationLabel) && (
         <CardList>
           <ListRow

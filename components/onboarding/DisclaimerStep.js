@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DoubleTapGuard } from '../profile/ui/DoubleTapGuard';
 import { useUpdateProfile } from '../shared/hooks/useProfile';
 import { Button, EmptyState, Screen } from '../ui';
 import { StepHeader } from './ui/StepHeader';
@@ -9,20 +10,22 @@ export function DisclaimerStep({ navigation, route }) {
   const updateProfile = useUpdateProfile();
 
   return (
-    <Screen
-      header={<StepHeader step={route.name} onBack={navigation.goBack} />}
-      footer={
-        <Button
-          label={t('onboarding.accept')}
-          onPress={() => updateProfile({ disclaimerAccepted: true })}
+    <DoubleTapGuard>
+      <Screen
+        header={<StepHeader step={route.name} onBack={navigation.goBack} />}
+        footer={
+          <Button
+            label={t('onboarding.accept')}
+            onPress={() => updateProfile({ disclaimerAccepted: true })}
+          />
+        }
+      >
+        <EmptyState
+          illustration="health"
+          title={t('onboarding.disclaimerTitle')}
+          message={t('common.disclaimer')}
         />
-      }
-    >
-      <EmptyState
-        illustration="health"
-        title={t('onboarding.disclaimerTitle')}
-        message={t('common.disclaimer')}
-      />
-    </Screen>
+      </Screen>
+    </DoubleTapGuard>
   );
 }

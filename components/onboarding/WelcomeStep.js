@@ -8,10 +8,10 @@ import { Button, HeroScreen, LawnScene, ListRow, Text } from '../ui';
 import { STEPS } from './steps';
 
 // The hero gets what the text and buttons leave of the window's height.
-const CONTENT_HEIGHT = 500;
+const CONTENT_HEIGHT = 480;
 const MIN_HERO_HEIGHT = 150;
 // The height at which the scene shows about as much lawn as house and sky.
-const SCENE_HEIGHT = 290;
+const SCENE_HEIGHT = 270;
 
 const BENEFITS = [
   { id: 'identify', icon: 'line-scan', tone: 'primary' },
@@ -62,5 +62,5 @@ export function WelcomeStep({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.sm },
-  headline: { marginVertical: SPACING.sm },
+  headline: { maxWidth: 300, marginVertical: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { GrassQuestion } from './GrassQuestion';
 import { HemisphereQuestion } from './HemisphereQuestion';
 import { LanguageQuestion } from './LanguageQuestion';
 import { SoilQuestion } from './SoilQuestion';
+import { DoubleTapGuard } from './ui/DoubleTapGuard';
 import { UnitsQuestion } from './UnitsQuestion';
 
 const QUESTIONS = {
@@ -24,5 +25,9 @@ const QUESTIONS = {
  */
 export function ProfileQuestion(props) {
   const Question = QUESTIONS[props.field];
-  return <Question {...props} />;
+  return (
+    <DoubleTapGuard>
+      <Question {...props} />
+    </DoubleTapGuard>
+  );
 }

@@ -1,4 +1,5 @@
 import { useAppStore } from '../../../stores/AppContext';
+import { useIsPlanOutdated } from '../../schedule/hooks/useIsPlanOutdated';
 import { useReminderToggle } from '../../schedule/hooks/useReminderToggle';
 import { useProfile, useUpdateProfile } from '../../shared/hooks/useProfile';
 import { useDeleteAllData } from './useDeleteAllData';
@@ -13,6 +14,7 @@ export function useSettings() {
 
   return {
     summary: useProfileSummary(),
+    isPlanOutdated: useIsPlanOutdated(),
     avoidHerbicides,
     areRemindersEnabled: reminderToggle.isEnabled,
     themePreference,

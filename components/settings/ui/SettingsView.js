@@ -21,6 +21,7 @@ const APP_ROWS = [
 
 export function SettingsView({
   summary,
+  isPlanOutdated,
   avoidHerbicides,
   areRemindersEnabled,
   themePreference,
@@ -48,8 +49,10 @@ export function SettingsView({
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('settings.title')} onBack={onBack} />}>
-      <RegenerateOffer />
+    <Screen
+      header={<ScreenHeader title={t('settings.title')} onBack={onBack} />}
+      footer={isPlanOutdated && <RegenerateOffer />}
+    >
       <PlanSection />
 
       <SectionLabel label={t('settings.lawn')} />
