@@ -27,7 +27,8 @@ export function useTaskSummary() {
       task.mowing && (task.mowing.isWeekly ? t('tasks.weekly') : t('tasks.fortnightly'));
     const hasConflict = findTaskConflicts({ task, ...planContext }).length > 0;
     const isAdvisable = status !== 'missed' && !hasConflict;
-    const bestDayKey = isAdvisable && findBestDay(occurrence, planContext.profile, freshForecast)?.dayKey;
+    const bestDayKey =
+      isAdvisable && findBestDay(occurrence, planContext.profile, freshForecast)?.dayKey;
     return {
       title,
       subtitle: [dueText, amount ?? interval].filter(Boolean).join(' · '),
