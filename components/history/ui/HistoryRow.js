@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,6 +18,14 @@ export function HistoryRow({ scan, onOpen, onDelete }) {
   const { isRightToLeft } = useTheme();
   const getScanTitle = useScanTitle();
   const getScanDate = useScanDate();
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  // A press that ends a swipe, or closes a swiped row, does not open the scan.
+  function handlePress() {
+    if (!isSwiped) {
+      onOpen(scan);
+    }
+  }
 
   // Screen readers use the row's own delete action.
   const renderDeleteButton = (_progress, _translation, swipeable) => (
@@ -43,6 +52,8 @@ export function HistoryRow({ scan, onOpen, onDelete }) {
       renderLeftActions={isRightToLeft ? renderDeleteButton : undefined}
       renderRightActions={isRightToLeft ? undefined : renderDeleteButton}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
       <View style={styles.card}>
         <ListRow
@@ -54,7 +65,7 @@ export function HistoryRow({ scan, onOpen, onDelete }) {
           })}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => onDelete(scan)}
-          onPress={() => onOpen(scan)}
+          onPress={handlePress}
         >
           {isScanUncertain(scan) && (
             <Text variant="captionStrong" color="warning">

@@ -59,6 +59,7 @@ export function useResult(scan) {
     isReadOnly,
     onSave: saveScan,
     onDelete: handleDelete,
+    onScanAgain: () => navigation.popTo('ScanPicker'),
     onAskAssistant: () => askAssistant({ ...scan, result: advice.result }),
     onChangeResult: (result) => updateScan(scan.id, { result }),
     onChooseAlternative: (alternative) =>

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 
-import { useTheme } from '../../../styles/theme';
-import { SPACING } from '../../../styles/tokens';
+import { createStylesHook, useTheme } from '../../../styles/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/tokens';
 import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
 import { Banner, Button, Text } from '../../ui';
 import { OfflineBanner } from './OfflineBanner';
@@ -29,6 +29,7 @@ function useAnnouncement(message) {
 export function CaptureProgress({ onCancel }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   useAnnouncement(t('scan.analysing'));
 
   // The status takes the position of the Analyse button, so that a double tap does not cancel.
@@ -64,6 +65,7 @@ function ErrorBanner({ errorCode }) {
 
 function CaptureNotice({ type, isOnline, isCropTooSmall, errorCode }) {
   const { t } = useTranslation();
+  const styles = useStyles();
 
   if (!isOnline) return <OfflineBanner />;
   if (isCropTooSmall) return <Banner tone="warning" icon="crop" message={t('crop.tooSmall')} />;
@@ -99,15 +101,18 @@ export function CaptureActions({ onAnalyse, onChooseAnotherPhoto, ...status }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   // As tall as the controls that replace them, so that the photo does not move.
-  hint: { minHeight: 44, justifyContent: 'center' },
+  hint: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   progress: {
     minHeight: 52,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surface,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
   },
   progressText: { flexShrink: 1 },
-});
+}));

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SCAN_TYPES } from '../../../domain/scan/scan';
-import { Banner, Chip, IconButton, Row, Screen, ScreenHeader } from '../../ui';
+import { SPACING } from '../../../styles/tokens';
+import { Banner, Button, Chip, Row, Screen, ScreenHeader } from '../../ui';
 import { CaptureActions, CaptureProgress } from './CaptureFooter';
 import { CropStage } from './CropStage';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
@@ -28,6 +30,28 @@ function ScannerChoice({ selectedType, disabled, onSelect }) {
   );
 }
 
+function CropTools({ cropState, disabled }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row style={styles.tools}>
+      <Button
+        variant="text"
+        icon="crop-rotate"
+        label={t('crop.rotate')}
+        disabled={disabled}
+        onPress={cropState.rotatePhoto}
+      />
+      <Button
+        variant="text"
+        label={t('crop.reset')}
+        disabled={disabled || !cropState.isEdited}
+        onPress={cropState.resetEdits}
+      />
+    </Row>
+  );
+}
+
 export function CaptureView({
   type,
   needsTypeChoice,
@@ -45,28 +69,12 @@ export function CaptureView({
   const { t } = useTranslation();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
 
-  const editButtons = (
-    <>
-      <IconButton
-        icon="arrow-expand-all"
-        label={t('crop.reset')}
-        disabled={isPending || !cropState.isEdited}
-        onPress={cropState.resetEdits}
-      />
-      <IconButton
-        icon="rotate-right"
-        label={t('crop.rotate')}
-        disabled={isPending}
-        onPress={cropState.rotatePhoto}
-      />
-    </>
-  );
   const title = type ? t(`scan.types.${type}`) : t('tabs.scan');
 
   return (
     <Screen
       alwaysBounceVertical={false}
-      header={<ScreenHeader title={title} actions={editButtons} onBack={onBack} />}
+      header={<ScreenHeader title={title} onBack={onBack} />}
       footer={
         isPending ? (
           <CaptureProgress onCancel={onCancel} />
@@ -92,6 +100,7 @@ export function CaptureView({
         isAnalysing={isPending}
         onChangeCrop={cropState.setCrop}
       />
+      <CropTools cropState={cropState} disabled={isPending} />
       {isSourceSheetOpen && (
         <PhotoSourceSheet
           type={type}
@@ -102,3 +111,7 @@ export function CaptureView({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { marginTop: -SPACING.sm, marginBottom: -SPACING.lg, justifyContent: 'space-between' },
+});

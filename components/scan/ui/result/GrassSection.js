@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../../../styles/tokens';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { Card, CardList, ListRow, SectionHeader } from '../../../ui';
+import { Card, CardList, IconBadge, ListRow, SectionHeader, Text } from '../../../ui';
 import { GrassTypeAction } from '../../GrassTypeAction';
 import { AdviceList } from './AdviceList';
+
+function StatCard({ icon, tone, value, label }) {
+  return (
+    <Card accessible style={styles.stat}>
+      <IconBadge icon={icon} tone={tone} />
+      <View>
+        <Text variant="section">{value}</Text>
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+      </View>
+    </Card>
+  );
+}
 
 export function GrassSection({ result }) {
   const { t } = useTranslation();
@@ -12,25 +28,27 @@ export function GrassSection({ result }) {
 
   return (
     <>
-      <CardList>
+      <View style={styles.stats}>
         {mowHeightMinMm !== null && (
-          <ListRow
+          <StatCard
             icon="mower"
-            title={formatHeightRange({ min: mowHeightMinMm, max: mowHeightMaxMm })}
-            subtitle={t('result.grass.mowHeight')}
+            value={formatHeightRange({ min: mowHeightMinMm, max: mowHeightMaxMm })}
+            label={t('result.grass.mowHeight')}
           />
         )}
+        <StatCard
+          icon="grass"
+          tone="info"
+          value={formatPercent(result.coveragePct / 100)}
+          label={t('result.grass.cover')}
+        />
+      </View>
+      <CardList>
         <ListRow
           icon="heart-pulse"
           tone="premium"
           title={result.healthLabel}
           subtitle={t('result.grass.health')}
-        />
-        <ListRow
-          icon="grass"
-          tone="info"
-          title={formatPercent(result.coveragePct / 100)}
-          subtitle={t('result.grass.cover')}
         />
       </CardList>
       <GrassTypeAction speciesId={result.speciesId} />
@@ -41,3 +59,8 @@ export function GrassSection({ result }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stats: { flexDirection: 'row', gap: SPACING.md },
+  stat: { flex: 1, padding: 14, gap: SPACING.sm },
+});

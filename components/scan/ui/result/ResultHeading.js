@@ -28,29 +28,32 @@ export function ResultHeading({ scan, hasDate }) {
   const getScanTitle = useScanTitle();
   const getScanDate = useScanDate();
   const { scientificName, season, weedClass, lifeCycle } = scan.result;
-  const isTyped = scan.imageFileName === null;
-  // The soil and health sections begin with the finding that would be the title.
   const hasSpecies = scan.type === 'grass' || scan.type === 'weed';
+  // Typed soil values have no confidence.
+  const confidenceTag = scan.imageFileName !== null && <ConfidenceTag scan={scan} />;
 
   return (
-    <View style={styles.heading}>
-      <View>
-        <Text role="heading" variant="title">
+    <View>
+      <Row style={styles.line}>
+        <Text role="heading" variant="title" style={styles.text}>
           {hasSpecies ? getScanTitle(scan) : t(`scan.types.${scan.type}`)}
         </Text>
+        {!hasSpecies && confidenceTag}
+      </Row>
+      <Row style={styles.line}>
         {Boolean(scientificName) && (
-          <Text color="secondaryText" style={styles.scientificName}>
+          <Text color="secondaryText" style={[styles.text, styles.scientificName]}>
             {scientificName}
           </Text>
         )}
-      </View>
-      {(!isTyped || hasDate) && (
+        {hasDate && <Text color="secondaryText">{getScanDate(scan)}</Text>}
+      </Row>
+      {hasSpecies && (
         <Row style={styles.tags}>
           {season && <Tag tone="info" label={t(`species.seasons.${season}`)} />}
           {weedClass && <Tag tone="warning" label={t(`result.weedClasses.${weedClass}`)} />}
           {lifeCycle && <Tag tone="neutral" label={t(`result.lifeCycles.${lifeCycle}`)} />}
-          {!isTyped && <ConfidenceTag scan={scan} />}
-          {hasDate && <Tag tone="neutral" icon="calendar-blank" label={getScanDate(scan)} />}
+          {confidenceTag}
         </Row>
       )}
     </View>
@@ -58,7 +61,8 @@ export function ResultHeading({ scan, hasDate }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm },
+  line: { justifyContent: 'space-between', rowGap: SPACING.xs },
+  text: { flexShrink: 1 },
   scientificName: { fontStyle: 'italic' },
-  tags: { gap: 6 },
+  tags: { marginTop: SPACING.sm, gap: 6 },
 });

@@ -3,47 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isScanUncertain } from '../../../../domain/scan/scan';
-import { RADIUS, SPACING } from '../../../../styles/tokens';
 import { Disclaimer } from '../../../shared/ui/Disclaimer';
 import { HerbicideWarning } from '../../../shared/ui/HerbicideWarning';
-import { StoredPhoto } from '../../../shared/ui/StoredPhoto';
 import { SoilResultSection } from '../../../soil/SoilResultSection';
 import { AddToScheduleButton } from '../../../treatments/AddToScheduleButton';
-import { Banner, Button, HeroScreen, IconButton, Sheet } from '../../../ui';
+import { Banner, HeroScreen, IconButton } from '../../../ui';
 import { ScanPhoto } from '../ScanPhoto';
 import { Alternatives } from './Alternatives';
 import { GrassSection } from './GrassSection';
 import { HealthSection } from './HealthSection';
+import { PhotoSheet } from './PhotoSheet';
+import { ResultFooter } from './ResultFooter';
 import { ResultHeading } from './ResultHeading';
 import { WeedSection } from './WeedSection';
 
 // Ratios of the window's height.
 const HERO_HEIGHT_RATIO = 0.28;
 const SOIL_HERO_HEIGHT_RATIO = 0.2;
-const FULL_PHOTO_HEIGHT_RATIO = 0.68;
-
-function ResultFooter({ isReadOnly, isSaved, onAskAssistant, onSave }) {
-  const { t } = useTranslation();
-
-  return (
-    <View style={styles.footer}>
-      <Button
-        variant="secondary"
-        label={t('result.askAssistant')}
-        style={styles.askButton}
-        onPress={onAskAssistant}
-      />
-      {!isReadOnly && (
-        <Button
-          label={isSaved ? t('result.saved') : t('common.save')}
-          disabled={isSaved}
-          style={styles.saveButton}
-          onPress={onSave}
-        />
-      )}
-    </View>
-  );
-}
 
 export function ResultView({
   scan,
@@ -51,6 +27,7 @@ export function ResultView({
   isReadOnly,
   onSave,
   onDelete,
+  onScanAgain,
   onAskAssistant,
   onChangeResult,
   onChooseAlternative,
@@ -96,7 +73,13 @@ export function ResultView({
     >
       <ResultHeading scan={scan} hasDate={isReadOnly} />
       {isScanUncertain(scan) && (
-        <Banner tone="warning" icon="help-circle-outline" message={t('result.uncertain')} />
+        <Banner
+          tone="warning"
+          icon="help-circle-outline"
+          message={t('result.uncertain')}
+          actionLabel={isReadOnly ? undefined : t('scan.anotherPhoto')}
+          onAction={onScanAgain}
+        />
       )}
       {!isReadOnly && result.alternatives?.length > 0 && (
         <Alternatives type={type} species={result.alternatives} onChoose={onChooseAlternative} />
@@ -115,15 +98,7 @@ export function ResultView({
       {type !== 'grass' && <AddToScheduleButton scan={scan} />}
       <Disclaimer />
 
-      {isPhotoOpen && (
-        <Sheet title={t(`scan.types.${type}`)} onClose={() => setIsPhotoOpen(false)}>
-          <StoredPhoto
-            fileName={imageFileName}
-            contentFit="contain"
-            style={{ height: windowHeight * FULL_PHOTO_HEIGHT_RATIO, borderRadius: RADIUS.card }}
-          />
-        </Sheet>
-      )}
+      {isPhotoOpen && <PhotoSheet scan={scan} onClose={() => setIsPhotoOpen(false)} />}
     </HeroScreen>
   );
 }
@@ -131,7 +106,4 @@ export function ResultView({
 const styles = StyleSheet.create({
   hero: { flex: 1 },
   spacer: { flex: 1, pointerEvents: 'none' },
-  footer: { flexDirection: 'row', gap: SPACING.sm },
-  askButton: { flex: 1 },
-  saveButton: { minWidth: 96, maxWidth: '45%' },
 });
