@@ -216,6 +216,15 @@ describe('reference lawns', () => {
     expect(listMonths(tasks, 'treatment', 'nitrogen')).toEqual([1, 3, 10, 12]);
   });
 
+  it('mows St. Augustine in Sydney at the Australian height', () => {
+    const tasks = generatePlan('stAugustine', 'subtropical', { hemisphere: 'south' });
+
+    expect(tasks.find((task) => task.id === 'mow-1').mowing).toMatchObject({
+      minMm: 30,
+      maxMm: 50,
+    });
+  });
+
   it('mows carpetgrass in Singapore all year', () => {
     expect(listMonths(generatePlan('carpetgrass', 'tropical'), 'ruleId', 'mow')).toEqual(MONTHS);
   });
