@@ -4,7 +4,7 @@ async function typeSoilValues(page, ph) {
   await openApp(page);
   await press(page, 'Scan');
   await press(page, /^Type in soil values/);
-  await page.getByLabel('pH', { exact: true }).fill(ph);
+  await page.getByLabel('pH reading').fill(ph);
   await page.getByRole('radiogroup', { name: 'Potassium' }).getByText('Low').click();
   await press(page, 'See what to apply');
 }

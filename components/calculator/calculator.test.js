@@ -62,7 +62,10 @@ it('uses a light dose when opened without an amount', async () => {
 });
 
 it('explains that the bag lacks the nutrient that is needed', async () => {
-  await renderWithBag({}, { route: ['Calculator', { target: { nutrient: 'k', gramsPerM2: 4.9 } }] });
+  await renderWithBag(
+    {},
+    { route: ['Calculator', { target: { nutrient: 'k', gramsPerM2: 4.9 } }] },
+  );
 
   expect(screen.getByText(/This bag has no potash/)).toBeOnTheScreen();
 });

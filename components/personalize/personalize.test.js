@@ -74,7 +74,9 @@ describe('the form', () => {
     const form = app.services.server.requests.find(({ url }) => url === '/plan').data;
     expect(form.get('notes')).toBe('Shade');
     expect(form.getAll('images')).toHaveLength(1);
-    expect(JSON.parse(form.get('scans'))).toMatchObject([{ type: 'weed', scannedOn: '2027-04-15' }]);
+    expect(JSON.parse(form.get('scans'))).toMatchObject([
+      { type: 'weed', scannedOn: '2027-04-15' },
+    ]);
   });
 
   it('takes at most three photos', async () => {

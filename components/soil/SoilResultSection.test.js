@@ -10,7 +10,9 @@ const EMPTY_DETAILS = EMPTY_SOIL_RESULT.nutrientDetails;
 
 function EditableSection({ initialScan }) {
   const [scan, setScan] = useState(initialScan);
-  return <SoilResultSection scan={scan} onChangeResult={(result) => setScan({ ...scan, result })} />;
+  return (
+    <SoilResultSection scan={scan} onChangeResult={(result) => setScan({ ...scan, result })} />
+  );
 }
 
 function renderSection(result, profile) {
@@ -106,7 +108,9 @@ describe('a printed rating', () => {
 });
 
 it('shows the printed recommendation in place of the calculated one', async () => {
-  const amendments = [{ productId: 'lime', product: 'Dolomite', rate: '200 g/m²', timing: 'Autumn' }];
+  const amendments = [
+    { productId: 'lime', product: 'Dolomite', rate: '200 g/m²', timing: 'Autumn' },
+  ];
 
   await renderSection({ ph: 5.6, amendments });
 

@@ -6,7 +6,7 @@ import { press, renderApp } from '../../test/renderApp';
 const ROUTE = ['SoilEntry'];
 
 function typePh(text) {
-  fireEvent.changeText(screen.getByLabelText('pH'), text);
+  fireEvent.changeText(screen.getByLabelText('pH reading'), text);
 }
 
 it('opens a result without a photo, offline', async () => {

@@ -114,13 +114,18 @@ describe('for any bag and lawn', () => {
     const squareFeetArbitrary = fc.integer({ min: 50, max: 100000 });
 
     fc.assert(
-      fc.property(percentArbitrary, poundsArbitrary, squareFeetArbitrary, (n, pounds, squareFeet) => {
-        const imperial = calculateTyped('imperial', n, pounds, squareFeet);
-        const metric = calculateTyped('metric', n, pounds / 2.20462262, squareFeet / 10.7639104);
+      fc.property(
+        percentArbitrary,
+        poundsArbitrary,
+        squareFeetArbitrary,
+        (n, pounds, squareFeet) => {
+          const imperial = calculateTyped('imperial', n, pounds, squareFeet);
+          const metric = calculateTyped('metric', n, pounds / 2.20462262, squareFeet / 10.7639104);
 
-        expect(metric.totalGrams / imperial.totalGrams).toBeCloseTo(1, 6);
-        expect(metric.bagCount).toBe(imperial.bagCount);
-      }),
+          expect(metric.totalGrams / imperial.totalGrams).toBeCloseTo(1, 6);
+          expect(metric.bagCount).toBe(imperial.bagCount);
+        },
+      ),
       { seed: 1, numRuns: 500 },
     );
   });

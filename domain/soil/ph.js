@@ -16,11 +16,11 @@ const WATER_PH_CONVERTERS = {
   kcl: (ph) => -1.95 + 11.58 * Math.log10(ph),
 };
 
-export function isValidPh(ph) {
+function isValidPh(ph) {
   return Number.isFinite(ph) && ph >= PH_RANGE.min && ph <= PH_RANGE.max;
 }
 
-export function getIdealPh(grassType) {
+function getIdealPh(grassType) {
   return findGrass(grassType)?.idealPh ?? DEFAULT_IDEAL_PH;
 }
 

@@ -9,10 +9,10 @@ const LIME_TABLE = {
 };
 const LIME_TABLE_MAX_PH = 6.5;
 const LIME_TABLE_PH_STEP = 0.5;
-export const MAX_LIME_GRAMS_PER_M2 = 244;
+const MAX_LIME_GRAMS_PER_M2 = 244;
 
 const SULFUR_GRAMS_PER_M2_PER_PH = { sand: 49, loam: 73, clay: 98 };
-export const MAX_SULFUR_GRAMS_PER_M2 = 24;
+const MAX_SULFUR_GRAMS_PER_M2 = 24;
 const MAX_SULFUR_APPLICATIONS_PER_YEAR = 2;
 // The published sulfur limit is for turf cut at this height or above.
 const FULL_SULFUR_MIN_HEIGHT_MM = 50;

@@ -30,11 +30,11 @@ test('typed values', async ({ page }) => {
 test('amendments', async ({ page }) => {
   await openSoilResult(page);
   await captureScreen(page, 'soil-result');
+  await scrollDown(page, 900);
+  await captureScreen(page, 'soil-amendments');
   await editValue(page, 'ph');
   await captureScreen(page, 'soil-edit-ph');
   await press(page, translate('common.done'));
-  await scrollDown(page, 900);
-  await captureScreen(page, 'soil-amendments');
   await press(page, translate('treatments.add'));
   await captureScreen(page, 'soil-add-to-schedule');
 });

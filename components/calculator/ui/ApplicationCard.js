@@ -48,9 +48,12 @@ export function ApplicationCard({ application, missingNutrient, areaM2 }) {
       {application ? (
         <Amounts {...application} />
       ) : (
-        <Text variant="section" color="onDark">
-          {t(missingNutrient ? `calculator.missing.${missingNutrient}` : 'calculator.prompt')}
-        </Text>
+        <View style={styles.prompt}>
+          <Icon name="sack" size={44} color="onDarkSecondary" />
+          <Text variant="row" color="onDark" style={styles.promptText}>
+            {t(missingNutrient ? `calculator.missing.${missingNutrient}` : 'calculator.prompt')}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -72,5 +75,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.onDarkTint,
   },
+  prompt: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  promptText: { flex: 1 },
   bagCount: { flexGrow: 1 },
 }));

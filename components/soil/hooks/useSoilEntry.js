@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createScan } from '../../../domain/scan/scan';
-import { EMPTY_SOIL_RESULT, SOIL_FIELDS } from '../../../domain/soil/soilForm';
+import { EMPTY_SOIL_RESULT } from '../../../domain/soil/soilForm';
 import { useStores } from '../../../stores/AppContext';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
@@ -17,13 +16,10 @@ export function useSoilEntry() {
   const detectHerbicide = useHerbicideDetector();
   const { hasChanges, error, getFieldProps, validateForm } = useSoilForm(EMPTY_SOIL_RESULT);
   const finish = useDiscardGuard(hasChanges);
-  const [isEmpty, setIsEmpty] = useState(false);
 
   function submitValues() {
-    const result = validateForm();
-    const hasValue = result !== null && SOIL_FIELDS.some((field) => result[field] !== null);
-    setIsEmpty(result !== null && !hasValue);
-    if (hasValue) {
+    const result = validateForm(t('soil.entry.empty'));
+    if (result) {
       finish(() => {
         const scan = createScan({
           id: randomUUID(),
@@ -40,7 +36,7 @@ export function useSoilEntry() {
 
   return {
     getFieldProps,
-    error: isEmpty ? t('soil.entry.empty') : error,
+    error,
     onSubmit: submitValues,
     onBack: navigation.goBack,
   };

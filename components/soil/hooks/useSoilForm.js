@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { applySoilDraft, createSoilDraft } from '../../../domain/soil/soilForm';
+import { applySoilDraft, createSoilDraft, SOIL_FIELDS } from '../../../domain/soil/soilForm';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useNumberParser } from '../../shared/hooks/useNumberParser';
 
@@ -15,13 +15,16 @@ export function useSoilForm(result) {
     const draft = drafts[field] ?? createSoilDraft(result, field, formatInputValue);
     function onChange(changes) {
       setDrafts({ ...drafts, [field]: { ...draft, ...changes } });
-      setErrors({ ...errors, [field]: undefined });
+      setErrors({ ...errors, [field]: undefined, form: undefined });
     }
     return { field, draft, error: errors[field], onChange };
   }
 
-  /** Returns the edited result, or shows the errors and returns null. */
-  function validateForm() {
+  /**
+   * Returns the edited result, or shows the errors and returns null. With `emptyError`, a result
+   * without any value is refused with that message.
+   */
+  function validateForm(emptyError) {
     const nextErrors = {};
     let editedResult = result;
     for (const [field, draft] of Object.entries(drafts)) {
@@ -29,13 +32,16 @@ export function useSoilForm(result) {
       nextErrors[field] = outcome.error;
       editedResult = outcome.result ?? editedResult;
     }
+    if (SOIL_FIELDS.every((field) => editedResult[field] === null)) {
+      nextErrors.form = emptyError;
+    }
     setErrors(nextErrors);
     return Object.values(nextErrors).some(Boolean) ? null : editedResult;
   }
 
   return {
     hasChanges: Object.keys(drafts).length > 0,
-    error: Object.values(errors).find(Boolean),
+    error: [...SOIL_FIELDS, 'form'].map((name) => errors[name]).find(Boolean),
     getFieldProps,
     validateForm,
   };

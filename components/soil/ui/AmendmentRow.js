@@ -58,7 +58,7 @@ export function AmendmentRow({ amendment, firstDay, areaM2, onCalculate }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14, flexDirection: 'row', gap: SPACING.md },
-  content: { flex: 1, gap: 2 },
+  content: { flex: 1, gap: SPACING.xs },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

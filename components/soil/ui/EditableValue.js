@@ -30,7 +30,7 @@ export function EditableValue({ name, valueText, onEdit, children }) {
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TARGET_SIZE + SPACING.xs,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -10,7 +10,7 @@ export function PhFields({ draft, error, onChange }) {
   return (
     <>
       <TextField
-        label={t('soil.fields.ph')}
+        label={t('soil.form.amount', { name: t('soil.fields.ph') })}
         hint={t('soil.form.phHint')}
         error={error}
         inputMode="decimal"

@@ -38,7 +38,7 @@ export function PhReading({ ph, phMethod, assessment, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  reading: { paddingVertical: SPACING.sm },
+  reading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   headline: {
     flex: 1,
     flexDirection: 'row',

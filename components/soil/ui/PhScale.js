@@ -22,6 +22,7 @@ export function PhScale({ waterPh, idealPh }) {
   const { formatNumber } = useFormatters();
   const { min, max } = idealPh;
   const edges = [PH_RANGE.min, min - 1, min, max, max + 1, PH_RANGE.max].map(getOffsetPercent);
+  const idealPercent = getOffsetPercent((min + max) / 2);
 
   return (
     <View style={styles.scale}>
@@ -34,15 +35,17 @@ export function PhScale({ waterPh, idealPh }) {
         <View style={[styles.marker, { start: `${getOffsetPercent(waterPh)}%` }]} />
       </View>
       <View style={styles.labels}>
-        <Text aria-hidden variant="caption" color="secondaryText">
+        <Text aria-hidden variant="caption" color="secondaryText" style={{ flex: idealPercent }}>
           {formatNumber(PH_RANGE.min)}
         </Text>
         <Text variant="caption" color="secondaryText">
           {t('soil.idealPh', { min: formatNumber(min, 1), max: formatNumber(max, 1) })}
         </Text>
-        <Text aria-hidden variant="caption" color="secondaryText">
-          {formatNumber(PH_RANGE.max)}
-        </Text>
+        <View aria-hidden style={{ flex: 100 - idealPercent, alignItems: 'flex-end' }}>
+          <Text variant="caption" color="secondaryText">
+            {formatNumber(PH_RANGE.max)}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -62,5 +65,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.text,
     backgroundColor: colors.surface,
   },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  labels: { flexDirection: 'row' },
 }));
