@@ -2,6 +2,7 @@ import { createEntitlementStore } from './entitlement';
 import { createEnvironmentStore } from './environment';
 import { createFertilizerBagStore } from './fertilizerBag';
 import { createMessagesStore } from './messages';
+import { createMessagesDraftStore } from './messagesDraft';
 import { createOverlaysStore } from './overlays';
 import { createStorageStore } from './persistence/storage';
 import { createPreferencesStore } from './preferences';
@@ -20,14 +21,15 @@ export function createStores(services) {
     environment: createEnvironmentStore(),
     overlays: createOverlaysStore(),
     entitlement: createEntitlementStore(storage, services),
-    fertilizerBag: createFertilizerBagStore(storage, services),
+    fertilizerBag: createFertilizerBagStore(storage),
     messages: createMessagesStore(storage, services),
-    preferences: createPreferencesStore(storage, services),
+    messagesDraft: createMessagesDraftStore(storage),
+    preferences: createPreferencesStore(storage),
     profile: createProfileStore(storage, services),
     scans: createScansStore(storage, services),
-    tasks: createTasksStore(storage, services),
-    usage: createUsageStore(storage, services),
-    waterLogs: createWaterLogsStore(storage, services),
+    tasks: createTasksStore(storage),
+    usage: createUsageStore(storage),
+    waterLogs: createWaterLogsStore(storage),
     weather: createWeatherStore(storage, services),
   };
 }

@@ -7,10 +7,14 @@ import { createBrowserDataFiles } from './browserDataFiles';
 import { createBrowserPhotoFiles } from './browserPhotoFiles';
 import { layoutDirectionStore } from './BrowserFrame';
 
+// A phone's multiline input grows with its text, and shows no fast refresh badge.
+const PREVIEW_CSS = 'textarea { field-sizing: content } .__expo_fast_refresh { display: none }';
+
 /** Stand-ins for the services that a browser lacks. */
 export async function createBrowserServices() {
   // The bottom sheet's input calls this on blur; react-native-web has only its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_CSS}</style>`);
 
   return {
     dataFiles: createBrowserDataFiles(),

@@ -10,7 +10,7 @@ export const translate = createI18n(LANGUAGE).t;
 
 /** Opens the app in the captured language. `data` is as for buildDataFiles. */
 export async function openApp(page, data = {}) {
-  await page.addInitScript(() => localStorage.setItem('hideDevMarker', 'true'));
+  await page.addInitScript(() => localStorage.setItem('isDevMarkerHidden', 'true'));
   await openSeededApp(page, { ...data, profile: { language: LANGUAGE, ...data.profile } });
 }
 
