@@ -63,7 +63,7 @@ export function LocationQuestion(layoutProps) {
       <TextField
         label={t('location.search')}
         autoCorrect={false}
-        enterKeyHint="search"
+        returnKeyType="search"
         maxLength={MAX_LOCATION_QUERY_LENGTH}
         value={search.text}
         onChangeText={search.setText}

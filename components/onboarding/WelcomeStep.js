@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findLanguage } from '../../services/i18n/languages';
 import { SPACING } from '../../styles/tokens';
@@ -8,7 +9,7 @@ import { Button, HeroScreen, LawnScene, ListRow, Text } from '../ui';
 import { STEPS } from './steps';
 
 // The hero gets what the text and buttons leave of the window's height.
-const CONTENT_HEIGHT = 480;
+const CONTENT_HEIGHT = 470;
 const MIN_HERO_HEIGHT = 150;
 // The height at which the scene shows about as much lawn as house and sky.
 const SCENE_HEIGHT = 270;
@@ -23,11 +24,12 @@ export function WelcomeStep({ navigation }) {
   const { t } = useTranslation();
   const { language } = useProfile();
   const { height: windowHeight } = useWindowDimensions();
-  const heroHeight = Math.max(MIN_HERO_HEIGHT, windowHeight - CONTENT_HEIGHT);
+  const { top, bottom } = useSafeAreaInsets();
+  const heroHeight = Math.max(MIN_HERO_HEIGHT, windowHeight - top - bottom - CONTENT_HEIGHT);
 
   return (
     <HeroScreen
-      hero={<LawnScene skyOffset={(heroHeight - SCENE_HEIGHT) / 2} />}
+      hero={<LawnScene skyOffset={(top + heroHeight - SCENE_HEIGHT) / 2} />}
       heroHeight={heroHeight}
       footer={
         <>

@@ -27,8 +27,13 @@ export function CreditRow({ creditId, onOpenLink }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.xs, flexDirection: 'row', gap: SPACING.md },
-  link: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  link: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    paddingVertical: SPACING.md,
+    justifyContent: 'center',
+  },
   source: { flex: 1 },
   license: { textDecorationLine: 'underline' },
 });

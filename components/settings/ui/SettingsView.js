@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '../../../styles/tokens';
 import { PlanSection } from '../../premium/PlanSection';
-import { RegenerateOffer } from '../../schedule/RegenerateOffer';
 import { Button, CardList, ListRow, Screen, ScreenHeader, SectionLabel, SwitchRow } from '../../ui';
+import { PinnedRegenerateOffer } from './PinnedRegenerateOffer';
 import { ThemePicker } from './ThemePicker';
 
 const LAWN_ROWS = [
@@ -51,7 +51,7 @@ export function SettingsView({
   return (
     <Screen
       header={<ScreenHeader title={t('settings.title')} onBack={onBack} />}
-      footer={isPlanOutdated && <RegenerateOffer />}
+      footer={isPlanOutdated && <PinnedRegenerateOffer />}
     >
       <PlanSection />
 
