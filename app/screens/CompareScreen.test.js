@@ -20,7 +20,7 @@ it('compares any two photos', async () => {
 
 it("moves the divider with a screen reader's adjust action", async () => {
   await renderCompare(SCANS);
-  const slider = screen.getByRole('slider', { name: 'Before and after' });
+  const slider = screen.getByRole('adjustable', { name: 'Before and after' });
 
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

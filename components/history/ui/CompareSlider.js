@@ -44,7 +44,8 @@ export function CompareSlider({ before, after }) {
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not make a view adjustable on iOS.
+        accessibilityRole="adjustable"
         aria-label={t('compare.title')}
         aria-valuemin={0}
         aria-valuemax={100}

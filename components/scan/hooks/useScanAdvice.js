@@ -54,6 +54,7 @@ export function useScanAdvice(scan) {
 
   return {
     result: { ...scan.result, ...adviceGetters[scan.type]?.(scan.result) },
+    isHerbicideAdvice,
     isHerbicideHidden,
     isHerbicideShown: scan.advisesHerbicide && !isHerbicideHidden,
   };

@@ -43,7 +43,8 @@ export function CropHandle({ handle, valueText, style, onDrag, onMove }) {
       <View
         accessible
         collapsable={false}
-        role={isCorner ? 'slider' : 'group'}
+        // `role="slider"` does not make a view adjustable on iOS.
+        {...(isCorner ? { accessibilityRole: 'adjustable' } : { role: 'group' })}
         aria-label={t(`crop.handles.${handle}`)}
         aria-valuetext={valueText}
         accessibilityActions={[

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSpeciesNames } from '../../../shared/hooks/useSpeciesNames';
 import { Chip, Row, SectionLabel } from '../../../ui';
+import { useSpeciesTitle } from '../../hooks/useSpeciesTitle';
 
 /** The other `species` that a grass or weed could be. */
 export function Alternatives({ type, species, onChoose }) {
   const { t } = useTranslation();
-  const { getGrassName, getWeedName } = useSpeciesNames();
-  const getCatalogName = type === 'grass' ? getGrassName : getWeedName;
+  const getSpeciesTitle = useSpeciesTitle();
 
   return (
     <>
@@ -16,7 +15,7 @@ export function Alternatives({ type, species, onChoose }) {
         {species.map((alternative) => (
           <Chip
             key={alternative.name}
-            label={alternative.speciesId ? getCatalogName(alternative.speciesId) : alternative.name}
+            label={getSpeciesTitle(type, alternative)}
             isSelected={false}
             onPress={() => onChoose(alternative)}
           />
