@@ -1,9 +1,16 @@
 import { addDaysToDayKey } from '../domain/dates';
 import { readForecast } from '../domain/weather/forecast';
+import { TEST_DAY_KEY, TEST_NOW } from './factories';
 
 // A Thursday.
 export const FORECAST_TODAY = '2026-06-11';
 export const FORECAST_NOW = new Date('2026-06-11T15:00:00Z');
+
+/** Response fields for a lawn in the device's time zone, on the screen tests' day. */
+export const TEST_DAY_FIELDS = {
+  todayKey: TEST_DAY_KEY,
+  utcOffsetSeconds: -TEST_NOW.getTimezoneOffset() * 60,
+};
 
 // Dry and mild: nothing stops any task, and cool-season grass uses 4 mm a day.
 const MILD_DAY = {

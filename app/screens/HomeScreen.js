@@ -10,7 +10,6 @@ export function HomeScreen({ navigation }) {
     <HomeView
       home={useHome()}
       onScan={() => navigation.navigate('ScanPicker')}
-      onOpenScan={(scanId) => navigation.navigate('Result', { scanId })}
       onOpenHistory={() => navigation.navigate('History')}
       onOpenSettings={() => navigation.navigate('Settings')}
       onOpenWatering={() => navigation.navigate('Watering')}

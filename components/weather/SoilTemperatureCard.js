@@ -23,7 +23,7 @@ export function SoilTemperatureCard() {
       day: dayKey && getDayName(dayKey, freshForecast.todayKey),
       temperature: thresholdC && formatTemperature(thresholdC),
     });
-  const hasConflict = windows.filter(({ status }) => status !== 'closed').length > 1;
+  const hasConflict = windows.some(({ kind }) => kind === 'crabgrass');
 
   return (
     <CardList>

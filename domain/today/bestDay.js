@@ -11,7 +11,7 @@ const CATEGORY_ACTIVITIES = { mowing: 'mowing', fertilizing: 'fertilizing', seed
 const INDOOR_RULE_IDS = ['sharpenBlade'];
 
 /** Returns the weather-dependent activity of a task, or null if it has none. */
-export function getTaskActivity(task) {
+function getTaskActivity(task) {
   if (task.treatment !== null) return TREATMENT_ACTIVITIES[task.treatment];
   if (INDOOR_RULE_IDS.includes(task.ruleId)) return null;
   return CATEGORY_ACTIVITIES[task.category] ?? (task.advisesHerbicide ? 'spraying' : null);

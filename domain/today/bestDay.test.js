@@ -46,6 +46,15 @@ describe('findBestDay', () => {
     expect(findBestDayFor('springFeed', { everyDay: { rainMm: 5 } }).isToday).toBe(true);
   });
 
+  it('does not feed a lawn that is too cold to grow', () => {
+    const options = { grassType: 'bermuda', everyDay: { minC: 8, maxC: 18 } };
+
+    expect(findBestDayFor('springFeed', options)).toMatchObject({
+      dayKey: null,
+      todayObstacle: 'cold',
+    });
+  });
+
   it('mows warm-season grass in heat', () => {
     const options = { grassType: 'bermuda', everyDay: { maxC: 35 } };
 

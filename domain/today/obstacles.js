@@ -1,3 +1,4 @@
+import { isTooColdToGrow } from '../watering/dormancy';
 import { listDaysFrom } from '../weather/days';
 import { hasFrost, hasHeat, HEAVY_RAIN_MM } from '../weather/warnings';
 import {
@@ -78,6 +79,7 @@ const CHECKS = {
     wind: createWindCheck(SPREADER_WIND_KMH),
     frost: checkFrost,
     heat: checkHeatStress,
+    cold: isTooColdToGrow,
   },
   seeding: {
     rain: createRainCheck(HEAVY_RAIN_MM, 2),

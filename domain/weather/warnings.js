@@ -1,7 +1,7 @@
 import { calculateSum, listDaysFrom } from './days';
 
-export const FROST_C = 0;
-export const HEAT_C = 32;
+const FROST_C = 0;
+const HEAT_C = 32;
 export const HEAVY_RAIN_MM = 20;
 export const DRY_WEEK_MM = 5;
 

@@ -1,14 +1,13 @@
 import { subHours } from 'date-fns/subHours';
 
-import { buildScan } from '../../test/buildScan';
 import { buildWaterLog } from '../../test/buildWaterLog';
-import { buildWeatherCache, buildWeatherResponse } from '../../test/buildWeather';
-import { COLUMBUS, TEST_DAY_KEY, TEST_NOW } from '../../test/factories';
+import { buildWeatherCache, buildWeatherResponse, TEST_DAY_FIELDS } from '../../test/buildWeather';
+import { COLUMBUS, TEST_NOW } from '../../test/factories';
 import { expect, setScenarios, test } from '../support/app';
 import { captureScreen, openApp, scrollDown, translate } from './capture';
 
 const SPRING_WEEK = {
-  todayKey: TEST_DAY_KEY,
+  ...TEST_DAY_FIELDS,
   everyDay: { minC: 6, maxC: 17, et0Mm: 3, soilTemperatureC: 11, summary: 'partlyCloudy' },
   byOffset: {
     1: { minC: 3, maxC: 13, summary: 'clear' },
@@ -39,8 +38,8 @@ test('spring week', async ({ page }) => {
   await captureScreen(page, 'home-scrolled');
 });
 
-test('no location, with an unsaved scan', async ({ page }) => {
-  await openHome(page, { scans: [buildScan('weed', { saved: false })] });
+test('no location', async ({ page }) => {
+  await openHome(page);
   await captureScreen(page, 'home-no-location');
 });
 

@@ -1,11 +1,11 @@
 import { buildWaterLog } from '../../test/buildWaterLog';
-import { buildWeatherResponse } from '../../test/buildWeather';
-import { COLUMBUS, TEST_DAY_KEY, TEST_NOW } from '../../test/factories';
+import { buildWeatherResponse, TEST_DAY_FIELDS } from '../../test/buildWeather';
+import { COLUMBUS, TEST_NOW } from '../../test/factories';
 import { press, test } from '../support/app';
 import { captureScreen, openApp, scrollDown, translate } from './capture';
 
 const WEATHER = buildWeatherResponse({
-  todayKey: TEST_DAY_KEY,
+  ...TEST_DAY_FIELDS,
   everyDay: { et0Mm: 7 },
   byOffset: { [-2]: { rainMm: 3 }, [-1]: { rainMm: 2 }, 5: { rainMm: 24 } },
 });

@@ -1,4 +1,3 @@
-import { useAppStore } from '../../../stores/AppContext';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useProfile } from '../../shared/hooks/useProfile';
 import { useQuota } from '../../shared/hooks/useQuota';
@@ -13,10 +12,6 @@ export function useHome() {
   const { progress, advice } = useWateringWeek();
   const headline = useHeadline(advice);
   const quota = useQuota();
-  const unsavedScanId = useAppStore(
-    'scans',
-    (state) => state.records.find((scan) => !scan.saved)?.id,
-  );
 
   // A label reads "Portland, OR, US".
   const town = placeLabel?.split(',')[0];
@@ -24,5 +19,5 @@ export function useHome() {
     .filter(Boolean)
     .join(' · ');
 
-  return { headline, lawnSummary, quota, unsavedScanId, progress, advice };
+  return { headline, lawnSummary, quota, progress, advice };
 }

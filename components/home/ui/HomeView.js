@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { RegenerateOffer } from '../../schedule/RegenerateOffer';
 import { UpNextSection } from '../../schedule/UpNextSection';
-import { Banner } from '../../ui';
 import { SoilTemperatureCard } from '../../weather/SoilTemperatureCard';
 import { WeatherCard } from '../../weather/WeatherCard';
 import { HomeHero } from './HomeHero';
@@ -13,14 +10,11 @@ import { WateringCard } from './WateringCard';
 export function HomeView({
   home,
   onScan,
-  onOpenScan,
   onOpenHistory,
   onOpenSettings,
   onOpenWatering,
   onChooseLocation,
 }) {
-  const { t } = useTranslation();
-
   return (
     <HomeHero
       headline={home.headline}
@@ -28,15 +22,6 @@ export function HomeView({
       toolbar={<HomeToolbar onOpenHistory={onOpenHistory} onOpenSettings={onOpenSettings} />}
     >
       <ScanBar quota={home.quota} onPress={onScan} />
-      {home.unsavedScanId && (
-        <Banner
-          icon="content-save-outline"
-          tone="warning"
-          message={t('home.unsavedScan')}
-          actionLabel={t('home.openUnsavedScan')}
-          onAction={() => onOpenScan(home.unsavedScanId)}
-        />
-      )}
       <WeatherCard onChooseLocation={onChooseLocation} />
       <WateringCard progress={home.progress} advice={home.advice} onPress={onOpenWatering} />
       <RegenerateOffer />
