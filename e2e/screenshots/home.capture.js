@@ -69,4 +69,6 @@ test('official alert', async ({ page }) => {
   await openApp(page, { profile: COLUMBUS });
   await page.getByText(translate('weather.readAlert')).click();
   await captureScreen(page, 'home-alert');
+  await scrollDown(page, 300);
+  await captureScreen(page, 'home-advice');
 });

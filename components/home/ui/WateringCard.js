@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LEVEL_AMOUNTS_MM } from '../../../domain/watering/waterLog';
+import { SPACING } from '../../../styles/tokens';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { CardList, ListRow, Text } from '../../ui';
 import { useAdviceText } from '../../watering/hooks/useAdviceText';
@@ -32,16 +34,18 @@ export function WateringCard({ progress, advice, onPress }) {
         onPress={onPress}
       >
         {adviceText && (
-          <>
-            <Text variant="bodyStrong" color="info">
-              {adviceText.title}
-            </Text>
-            <Text variant="caption" color="secondaryText">
-              {adviceText.reason}
-            </Text>
-          </>
+          <Text variant="bodyStrong" color="info">
+            {adviceText.title}
+          </Text>
         )}
       </ListRow>
+      {adviceText && (
+        <Text variant="caption" color="secondaryText" style={styles.reason}>
+          {adviceText.reason}
+        </Text>
+      )}
     </CardList>
   );
 }
+
+const styles = StyleSheet.create({ reason: { paddingVertical: SPACING.md } });
