@@ -32,7 +32,7 @@ test('amendments are added to the schedule', async ({ page }) => {
 test('the calculator turns a nutrient dose into an amount of product', async ({ page }) => {
   await typeSoilValues(page, '6.5');
 
-  await press(page, 'How much fertilizer is that?');
+  await press(page, 'How much fertilizer?');
   await page.getByLabel('K %').fill('50');
   await page.getByLabel('Bag size in kg').fill('1');
 

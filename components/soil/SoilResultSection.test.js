@@ -127,7 +127,7 @@ it('says that lime for an unknown soil is at the lowest rate', async () => {
 it('opens the calculator with the dose of a nutrient', async () => {
   const app = await renderSection({ k: 'low' });
 
-  await press(app, 'How much fertilizer is that?');
+  await press(app, 'How much fertilizer?');
 
   expect(app.navigation.getCurrentRoute()).toMatchObject({
     name: 'Calculator',

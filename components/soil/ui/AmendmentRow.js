@@ -66,5 +66,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  link: { alignSelf: 'flex-start', marginVertical: -SPACING.sm, marginStart: -SPACING.xs },
+  link: {
+    alignSelf: 'flex-start',
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.sm,
+    marginStart: -SPACING.xs,
+  },
 });

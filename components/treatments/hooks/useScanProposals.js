@@ -5,7 +5,6 @@ import { useScanAdvice } from '../../scan/hooks/useScanAdvice';
 import { useScanTitle } from '../../scan/hooks/useScanTitle';
 import { useNow } from '../../shared/hooks/useEnvironment';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
 import { useProfile } from '../../shared/hooks/useProfile';
 import { useScanSteps } from './useScanSteps';
 
@@ -68,12 +67,9 @@ export function useScanProposals(scan) {
   const formatters = useFormatters();
   const { areaValue } = useProfile();
   const now = useNow();
-  const detectHerbicide = useHerbicideDetector();
   const getScanTitle = useScanTitle();
-  const { result } = useScanAdvice(scan);
+  const { result, isHerbicideAdvice } = useScanAdvice(scan);
   const context = { t, formatters, areaM2: areaValue, name: getScanTitle(scan), result };
-
-  const isHerbicideText = (text) => scan.herbicideTexts?.includes(text) || detectHerbicide(text);
 
   return useScanSteps(scan).map((step) => {
     const { title, paragraphs } = STEP_TEXT_GETTERS[step.kind](step, context);
@@ -86,7 +82,7 @@ export function useScanProposals(scan) {
       title,
       notes: notes.join('\n'),
       advisesHerbicide:
-        isHerbicideTreatment(step.fields.treatment) || [title, ...notes].some(isHerbicideText),
+        isHerbicideTreatment(step.fields.treatment) || [title, ...notes].some(isHerbicideAdvice),
       reminder: true,
       createdAt: now.toISOString(),
     });

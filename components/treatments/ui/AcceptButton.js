@@ -4,11 +4,12 @@ import { Button } from '../../ui';
 
 export function AcceptButton({ tasks, onAccept }) {
   const { t } = useTranslation();
+  const isEmpty = tasks.length === 0;
 
   return (
     <Button
-      label={t('treatments.addCount', { count: tasks.length })}
-      disabled={tasks.length === 0}
+      label={isEmpty ? t('treatments.add') : t('treatments.addCount', { count: tasks.length })}
+      disabled={isEmpty}
       onPress={() => onAccept(tasks)}
     />
   );

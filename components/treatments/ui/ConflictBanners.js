@@ -4,7 +4,7 @@ import { useTaskText } from '../../schedule/hooks/useTaskText';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { Banner } from '../../ui';
 
-export function ConflictBanners({ task, conflicts, style }) {
+export function ConflictBanners({ task, conflicts }) {
   const { t } = useTranslation();
   const { formatMonth, formatRate } = useFormatters();
   const getTaskText = useTaskText();
@@ -24,7 +24,6 @@ export function ConflictBanners({ task, conflicts, style }) {
       tone="warning"
       icon="alert"
       message={t(`conflicts.${conflict.type}`, getMessageValues(conflict))}
-      style={style}
     />
   ));
 }

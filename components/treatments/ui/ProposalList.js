@@ -20,17 +20,17 @@ function ProposalRow({ task, isSelected, conflicts, onToggle }) {
         title={task.title}
         subtitle={task.dueDate ? formatRelativeDay(task.dueDate, today) : formatMonth(task.month)}
         isSelected={isSelected}
-        isTopAligned
         onPress={() => onToggle(task.id)}
-      >
-        {Boolean(task.reason) && <Text style={styles.paragraph}>{task.reason}</Text>}
+      />
+      <View style={styles.details}>
+        {Boolean(task.reason) && <Text>{task.reason}</Text>}
         {Boolean(task.notes) && (
-          <Text variant="caption" color="secondaryText" style={styles.paragraph}>
+          <Text variant="caption" color="secondaryText">
             {task.notes}
           </Text>
         )}
-      </OptionRow>
-      <ConflictBanners task={task} conflicts={conflicts} style={styles.conflict} />
+        <ConflictBanners task={task} conflicts={conflicts} />
+      </View>
     </View>
   );
 }
@@ -50,6 +50,5 @@ export function ProposalList({ items, onToggle }) {
 }
 
 const styles = StyleSheet.create({
-  paragraph: { marginTop: SPACING.xs },
-  conflict: { marginBottom: SPACING.md },
+  details: { marginTop: -SPACING.xs, paddingBottom: 14, gap: 6 },
 });
