@@ -1,3 +1,4 @@
+import { buildExchange } from '../test/buildMessage';
 import { choosePhoto, expect, openApp, press, setScenarios, test } from './support/app';
 import { createLawnPhoto } from './support/photos';
 
@@ -67,7 +68,7 @@ test('acceptance check 11: offline, the assistant is disabled and the schedule i
 
   await context.setOffline(true);
 
-  await expect(page.getByText("You're offline. Reconnect to ask the assistant.")).toBeVisible();
+  await expect(page.getByText("You're offline. Reconnect to ask.")).toBeVisible();
   await expect(getInput(page)).not.toBeEditable();
 
   await press(page, 'Schedule', 'tab');
@@ -75,4 +76,16 @@ test('acceptance check 11: offline, the assistant is disabled and the schedule i
   await page.getByRole('textbox', { name: 'Title' }).fill('Edge paths');
   await press(page, 'Save');
   await expect(page.getByRole('checkbox', { name: /Edge paths/ }).last()).toBeVisible();
+});
+
+test('scrolling up reaches the first message of a long thread', async ({ page }) => {
+  const firstExchange = buildExchange({ question: { text: 'The first question' } });
+  const messages = [...Array.from({ length: 60 }, () => buildExchange()), firstExchange].flat();
+  await openAssistant(page, { messages });
+  await page.getByTestId('message-list').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(page.getByText('The first question')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
 });

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { buildExchange, buildMessage } from '../../test/buildMessage';
-import { buildScanResult } from '../../test/buildScan';
+import { buildScan, buildScanResult } from '../../test/buildScan';
 import { choosePhoto, expect, press, setScenarios, test } from '../support/app';
 import { createLawnPhoto } from '../support/photos';
 import { captureScreen, openApp, translate } from './capture';
@@ -68,4 +68,12 @@ test('an earlier thread, then offline', async ({ page, context }) => {
   await captureScreen(page, 'assistant-herbicide');
   await context.setOffline(true);
   await captureScreen(page, 'assistant-offline');
+});
+
+test('a scan brought along', async ({ page }) => {
+  await openApp(page, { scans: [buildScan('soil', { imageFileName: null, saved: false })] });
+  await press(page, translate('result.askAssistant'));
+  await press(page, translate('common.discard'));
+  await expect(getInput(page)).toBeVisible();
+  await captureScreen(page, 'assistant-scan');
 });

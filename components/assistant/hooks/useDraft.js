@@ -2,15 +2,18 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isQuestionTooLong } from '../../../domain/assistant/message';
-import { useServices } from '../../../stores/AppContext';
+import { useServices, useStores } from '../../../stores/AppContext';
 
 const EMPTY_DRAFT = { text: '', photoUri: null, scan: null };
+// A file write on every keystroke would slow typing.
+const SAVE_DELAY_MS = 500;
 
 /** The unsent question. `attachment` is the route parameter that useAskAssistant passes. */
 export function useDraft(attachment) {
   const { t } = useTranslation();
   const { photoEditor, photoFiles } = useServices();
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const { text: savedText, saveText } = useStores().messagesDraft.getState();
+  const [draft, setDraft] = useState({ ...EMPTY_DRAFT, text: savedText });
   const [appliedAttachment, setAppliedAttachment] = useState(null);
   const { text, photoUri } = draft;
   const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
@@ -19,6 +22,11 @@ export function useDraft(attachment) {
     setAppliedAttachment(attachment);
     updateDraft({ ...attachment, text: text || t('assistant.scanQuestion') });
   }
+
+  useEffect(() => {
+    const timeoutId = setTimeout(saveText, SAVE_DELAY_MS, text);
+    return () => clearTimeout(timeoutId);
+  }, [saveText, text]);
 
   useEffect(() => {
     if (photoUri === null) {

@@ -7,6 +7,9 @@ import { useServices, useStores } from '../../../stores/AppContext';
 import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
 import { useQuota } from '../../shared/hooks/useQuota';
 
+// Stop takes the position of Send, so the second press of a double tap lands on it.
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 function announceReply(text) {
   const lines = parseMarkdown(text).map(({ spans }) => spans.map((span) => span.text).join(''));
   AccessibilityInfo.announceForAccessibility(lines.join('\n'));
@@ -24,6 +27,7 @@ export function useReply() {
   const [pendingText, setPendingText] = useState(null);
   const [failure, setFailure] = useState(null);
   const controllerRef = useRef(null);
+  const startTimeRef = useRef(0);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -48,6 +52,7 @@ export function useReply() {
     const [question, ...earlierMessages] = stores.messages.getState().records;
     const controller = new AbortController();
     controllerRef.current = controller;
+    startTimeRef.current = performance.now();
     setFailure(null);
     setPendingText('');
 
@@ -84,7 +89,10 @@ export function useReply() {
 
   /** Keeps and counts the text that has shown, if there is any. */
   function stopReply() {
-    if (isRequestActive() && pendingText.trim() !== '') {
+    if (!isRequestActive() || performance.now() - startTimeRef.current < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    if (pendingText.trim() !== '') {
       storeReply(pendingText, true);
     }
     cancelReply();

@@ -44,7 +44,7 @@ export function Composer({ draft, isOnline, isReplying, onAddPhoto, onSend, onSt
             aria-label={t('assistant.placeholder')}
             placeholder={t('assistant.placeholder')}
             value={draft.text}
-            readOnly={!isOnline}
+            editable={isOnline}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             maxFontSizeMultiplier={2}
             placeholderTextColor={colors.secondaryText}
