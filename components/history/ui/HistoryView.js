@@ -3,15 +3,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCAN_TYPES } from '../../../domain/scan/scan';
 import { SCREEN_MARGIN, SPACING } from '../../../styles/tokens';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  IconButton,
-  Screen,
-  ScreenHeader,
-  useScreenContentStyle,
-} from '../../ui';
+import { Button, Chip, EmptyState, Screen, ScreenHeader, useScreenContentStyle } from '../../ui';
 import { HistoryRow } from './HistoryRow';
 
 function TypeFilter({ selectedType, onSelect }) {
@@ -66,14 +58,14 @@ export function HistoryView({
 }) {
   const { t } = useTranslation();
   const contentStyle = useScreenContentStyle();
-  const compareButton = scans.length > 0 && (
-    <IconButton icon="compare" label={t('compare.title')} onPress={onCompare} />
+  const compareButton = (
+    <Button variant="secondary" icon="compare" label={t('compare.title')} onPress={onCompare} />
   );
 
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('history.title')} actions={compareButton} onBack={onBack} />}
+      header={<ScreenHeader title={t('history.title')} onBack={onBack} />}
     >
       <TypeFilter selectedType={selectedType} onSelect={onSelectType} />
       <FlatList
@@ -85,6 +77,7 @@ export function HistoryView({
         renderItem={({ item }) => (
           <HistoryRow scan={item} onOpen={onOpenScan} onDelete={onDeleteScan} />
         )}
+        ListHeaderComponent={scans.length > 0 ? compareButton : null}
         ListEmptyComponent={
           isLoading ? null : <EmptyHistory selectedType={selectedType} onScan={onScan} />
         }

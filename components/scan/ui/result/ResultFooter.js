@@ -29,6 +29,6 @@ export function ResultFooter({ isReadOnly, isSaved, onAskAssistant, onSave }) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: SPACING.sm },
-  askButton: { flex: 1 },
-  saveButton: { minWidth: 96, maxWidth: '45%' },
+  askButton: { flex: 1, paddingHorizontal: SPACING.xs },
+  saveButton: { minWidth: '27%', maxWidth: '45%' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isScanUncertain } from '../../../../domain/scan/scan';
+import { RADIUS } from '../../../../styles/tokens';
 import { Disclaimer } from '../../../shared/ui/Disclaimer';
 import { HerbicideWarning } from '../../../shared/ui/HerbicideWarning';
 import { SoilResultSection } from '../../../soil/SoilResultSection';
@@ -59,7 +60,7 @@ export function ResultView({
   return (
     <HeroScreen
       isHeroDark
-      hero={<ScanPhoto scan={scan} illustrationWidth={120} style={styles.hero} />}
+      hero={<ScanPhoto scan={scan} illustrationWidth={108} style={styles.hero} />}
       heroHeight={windowHeight * (type === 'soil' ? SOIL_HERO_HEIGHT_RATIO : HERO_HEIGHT_RATIO)}
       toolbar={toolbar}
       footer={
@@ -104,6 +105,6 @@ export function ResultView({
 }
 
 const styles = StyleSheet.create({
-  hero: { flex: 1 },
+  hero: { flex: 1, paddingBottom: RADIUS.sheet },
   spacer: { flex: 1, pointerEvents: 'none' },
 });
