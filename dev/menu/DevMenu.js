@@ -67,6 +67,18 @@ function BillingSection() {
 }
 
 function ServerSection({ scenarios, loadScenarios, selectScenario }) {
+  const stores = useStores();
+
+  // The app would otherwise show its cached forecast until that is out of date.
+  async function selectWeather(weather) {
+    await selectScenario({ weather });
+    const { cache, request, fetchForecast } = stores.weather.getState();
+    const cell = (cache ?? request)?.cell;
+    if (cell) {
+      await fetchForecast(cell);
+    }
+  }
+
   if (!scenarios) {
     return (
       <Banner
@@ -91,7 +103,7 @@ function ServerSection({ scenarios, loadScenarios, selectScenario }) {
         names={scenarios.weatherScenarios}
         selectedName={scenarios.weather}
         isFake={scenarios.isWeatherFake}
-        onSelect={(weather) => selectScenario({ weather })}
+        onSelect={selectWeather}
       />
     </>
   );
