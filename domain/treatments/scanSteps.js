@@ -81,17 +81,23 @@ function planHealthSteps({ result }, context) {
   return [...steps, planFollowUp(firstTreatmentDay, context)];
 }
 
-function getProductAction(productId, nitrogenGramsPerM2) {
+// A printed amendment has no calculated dose, so `nutrient` and `applicationGramsPerM2` are absent.
+function getAmendmentAction({ productId, nutrient, applicationGramsPerM2: gramsPerM2 = null }) {
   const fields = { category: 'fertilizing' };
   if (productId === 'nitrogen') {
-    return { season: 'feed', fields: { ...fields, treatment: 'nitrogen', nitrogenGramsPerM2 } };
+    return {
+      season: 'feed',
+      fields: { ...fields, treatment: 'nitrogen', nitrogenGramsPerM2: gramsPerM2 },
+    };
   }
-  return { season: PH_PRODUCT_IDS.includes(productId) ? 'mild' : 'growth', fields };
+  if (PH_PRODUCT_IDS.includes(productId)) return { season: 'mild', fields };
+  const nutrientDose = nutrient ? { nutrient, gramsPerM2 } : null;
+  return { season: 'growth', fields: { ...fields, nutrientDose } };
 }
 
 function planApplications(amendment, context) {
-  const { productId, applicationCount, applicationGramsPerM2, intervalMonths } = amendment;
-  const action = getProductAction(productId, applicationGramsPerM2);
+  const { productId, applicationCount, intervalMonths } = amendment;
+  const action = getAmendmentAction(amendment);
   const steps = [];
   let earliestDay;
   for (let applicationNumber = 1; applicationNumber <= applicationCount; applicationNumber += 1) {
@@ -105,7 +111,7 @@ function planApplications(amendment, context) {
 
 function planSoilSteps({ result }, context) {
   const printedSteps = result.amendments.map((amendment, index) => {
-    const action = getProductAction(amendment.productId, null);
+    const action = getAmendmentAction(amendment);
     return planStep(
       { ...action, key: `printed-${index}`, kind: 'applyPrinted', amendment },
       context,

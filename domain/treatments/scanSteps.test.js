@@ -104,6 +104,12 @@ describe('a soil test', () => {
     expect(getDueDates(steps)).toEqual({ 'nitrogen-1': '2027-10-08' });
   });
 
+  it('gives a potash task its dose for the calculator', () => {
+    const [step] = planSteps('soil', { ...EMPTY_SOIL, k: 'medium' });
+
+    expect(step.fields.nutrientDose).toEqual({ nutrient: 'k', gramsPerM2: 4.9 });
+  });
+
   it('schedules the printed recommendation in place of the calculated one', () => {
     const amendments = [{ productId: 'lime', product: 'Dolomite', rate: '200 g/m²', timing: '' }];
 
