@@ -51,7 +51,7 @@ describe('a grass result', () => {
   it("shows the catalog's facts and tips for a chosen alternative", async () => {
     const app = await renderUnsavedScan('grass');
 
-    await press(app, 'Zoysia');
+    await press(app, 'Zoysia', 'radio');
 
     expectTexts(['Warm-season', '25–51 mm', 'Chosen by you', /rarely sold as seed/]);
     expect(screen.queryByText(/Overseed thin spots/)).toBeNull();
@@ -69,7 +69,7 @@ describe('a weed result', () => {
   it("shows the catalog's guidance for a chosen alternative", async () => {
     const app = await renderUnsavedScan('weed');
 
-    await press(app, 'Crabgrass');
+    await press(app, 'Crabgrass', 'radio');
 
     expectTexts(['Grassy', /Dig out the whole clump/, /pre-emergent in early spring/]);
     expect(screen.queryByText(/taproot/)).toBeNull();
@@ -190,7 +190,7 @@ describe('a saved result', () => {
     await renderSavedScan('weed-scan', [buildScan('weed')]);
 
     expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull();
-    expect(screen.queryByRole('button', { name: 'Crabgrass' })).toBeNull();
+    expect(screen.queryByRole('radio')).toBeNull();
   });
 
   it('is found on a page that was not loaded at launch', async () => {

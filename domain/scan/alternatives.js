@@ -43,7 +43,26 @@ const SPECIES_TYPES = {
 };
 
 /**
- * Returns the changes that make `alternative`, one of `scan.result.alternatives`, the scan's
+ * Returns the species that the user can choose, each with `isSelected`: the model's alternatives
+ * and, once one is chosen, its first guess. No entry moves, so a double tap chooses once.
+ */
+export function listSpeciesChoices({ type, result, modelResult }) {
+  if (!SPECIES_TYPES[type]) {
+    return [];
+  }
+  const { toCandidate } = SPECIES_TYPES[type];
+  const candidates = modelResult
+    ? [...modelResult.alternatives, toCandidate(modelResult)]
+    : result.alternatives;
+  const selectedName = toCandidate(result).name;
+  return candidates.map((candidate) => ({
+    ...candidate,
+    isSelected: candidate.name === selectedName,
+  }));
+}
+
+/**
+ * Returns the changes that make `alternative`, one of the scan's species choices, its
  * species. Its facts come from the catalog, and the model's guidance becomes null, because it was
  * written for another species. Choosing the model's own species again restores its result.
  */

@@ -1,9 +1,9 @@
 import { buildScan } from '../../test/buildScan';
 import { buildProfile } from '../../test/factories';
-import { chooseAlternative } from './alternatives';
+import { chooseAlternative, listSpeciesChoices } from './alternatives';
 
 function chooseByName(scan, name, profile = buildProfile()) {
-  const alternative = scan.result.alternatives.find((candidate) => candidate.name === name);
+  const alternative = listSpeciesChoices(scan).find((candidate) => candidate.name === name);
   return { ...scan, ...chooseAlternative(scan, alternative, profile) };
 }
 
@@ -48,10 +48,14 @@ it("drops all of the first weed's guidance", () => {
   });
 });
 
-it('offers the first guess as an alternative', () => {
-  const { result } = chooseByName(buildScan('weed'), 'Crabgrass');
+it('keeps the choices in order and appends the first guess', () => {
+  const scan = chooseByName(buildScan('weed'), 'Lawn daisy');
 
-  expect(result.alternatives.map(({ name }) => name)).toEqual(['Dandelion', 'Lawn daisy']);
+  expect(listSpeciesChoices(scan)).toMatchObject([
+    { name: 'Lawn daisy', isSelected: true },
+    { name: 'Crabgrass', isSelected: false },
+    { name: 'Dandelion', isSelected: false },
+  ]);
 });
 
 it("restores the model's result when its first guess is chosen again", () => {

@@ -97,6 +97,8 @@ test('uncertain result without weedkillers', async ({ page }) => {
   await openPicker(page, { profile: { avoidHerbicides: true } });
   await scanPhoto(page, 'weed');
   await captureScreen(page, 'result-uncertain');
+  await page.getByRole('radio').last().click();
+  await captureScreen(page, 'result-alternative');
 });
 
 test('healthy result', async ({ page }) => {

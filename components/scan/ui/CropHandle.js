@@ -29,6 +29,8 @@ const getOffset = ({ translationX, translationY }) => ({ x: translationX, y: tra
 export function CropHandle({ handle, valueText, style, onDrag, onMove }) {
   const { t } = useTranslation();
   const isCorner = handle !== 'frame';
+  // `role="slider"` does not make a view adjustable on iOS.
+  const roleProps = isCorner ? { accessibilityRole: 'adjustable' } : { role: 'group' };
   const resizeOffsets = isCorner ? getResizeOffsets(CORNER_EDGES[handle]) : {};
   const actionOffsets = { ...MOVE_OFFSETS, ...resizeOffsets };
 
@@ -43,8 +45,7 @@ export function CropHandle({ handle, valueText, style, onDrag, onMove }) {
       <View
         accessible
         collapsable={false}
-        // `role="slider"` does not make a view adjustable on iOS.
-        {...(isCorner ? { accessibilityRole: 'adjustable' } : { role: 'group' })}
+        {...roleProps}
         aria-label={t(`crop.handles.${handle}`)}
         aria-valuetext={valueText}
         accessibilityActions={[

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { listSpeciesChoices } from '../../../../domain/scan/alternatives';
 import { SPACING } from '../../../../styles/tokens';
 import { Chip, Row, SectionLabel } from '../../../ui';
 import { useSpeciesTitle } from '../../hooks/useSpeciesTitle';
@@ -8,21 +9,25 @@ import { useSpeciesTitle } from '../../hooks/useSpeciesTitle';
 // Two chips share a row unless the text is enlarged.
 const MIN_CHIP_WIDTH = 136;
 
-/** The other `species` that a grass or weed could be. */
-export function Alternatives({ type, species, onChoose }) {
+/** The other species that a grass or weed could be. Renders nothing without any. */
+export function Alternatives({ scan, onChoose }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const getSpeciesTitle = useSpeciesTitle();
+  const choices = listSpeciesChoices(scan);
 
+  if (choices.length === 0) {
+    return null;
+  }
   return (
     <>
       <SectionLabel label={t('result.alternatives')} />
-      <Row style={styles.row}>
-        {species.map((alternative) => (
+      <Row role="radiogroup" aria-label={t('result.alternatives')} style={styles.row}>
+        {choices.map((alternative) => (
           <Chip
             key={alternative.name}
-            label={getSpeciesTitle(type, alternative)}
-            role="button"
+            label={getSpeciesTitle(scan.type, alternative)}
+            isSelected={alternative.isSelected}
             style={[styles.chip, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
             onPress={() => onChoose(alternative)}
           />

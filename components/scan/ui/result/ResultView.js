@@ -82,9 +82,7 @@ export function ResultView({
           onAction={onScanAgain}
         />
       )}
-      {!isReadOnly && result.alternatives?.length > 0 && (
-        <Alternatives type={type} species={result.alternatives} onChoose={onChooseAlternative} />
-      )}
+      {!isReadOnly && <Alternatives scan={scan} onChoose={onChooseAlternative} />}
       {advice.isHerbicideShown && <HerbicideWarning />}
       {advice.isHerbicideHidden && (
         <Banner tone="primary" icon="leaf" message={t('result.noHerbicides')} />
