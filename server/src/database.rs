@@ -12,6 +12,7 @@ use crate::{daily_limit, weather};
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(60);
 const MAX_CONNECTION_COUNT: u32 = 8;
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_millis(100);
 
 pub fn parse_url(config: &DatabaseConfig) -> anyhow::Result<PgConnectOptions> {
     let url = &config.database_url;
@@ -39,7 +40,24 @@ pub async fn connect(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
     let mut connection = open_connection(&options).await?;
     sqlx::migrate!().run(&mut connection).await.context("cannot migrate the database")?;
     connection.close().await?;
-    Ok(PgPoolOptions::new().max_connections(MAX_CONNECTION_COUNT).connect_lazy_with(options))
+    Ok(create_pool(options))
+}
+
+/// Connects on demand, and replaces connections that the database has closed.
+pub fn create_pool(options: PgConnectOptions) -> PgPool {
+    PgPoolOptions::new()
+        .max_connections(MAX_CONNECTION_COUNT)
+        // By default every query pays for a ping, even on a connection that was just in use.
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options)
 }
 
 /// Returns `None` and logs the cause if `query` fails or exceeds `query_timeout`.

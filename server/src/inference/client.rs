@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use anyhow::Context;
 use async_stream::try_stream;
 use futures_util::{Stream, StreamExt};
@@ -20,6 +22,9 @@ pub(super) static MODEL_SERVER: Upstream = Upstream {
     oversized_body_error: ApiError::InvalidModelOutput("exceeds the size limit"),
 };
 
+/// Model servers close a connection after about 5 idle seconds, and reusing it then would fail.
+const IDLE_CONNECTION_TIMEOUT: Duration = Duration::from_secs(2);
+
 /// Dropping a call's future or stream closes its connection, which cancels the generation.
 pub struct ModelClient {
     http: Client,
@@ -40,7 +45,10 @@ impl ModelClient {
         // Photos go to the configured address and nowhere else.
         let builder = create_client_builder().no_proxy().redirect(Policy::none());
         Ok(Self {
-            http: builder.default_headers(headers).build()?,
+            http: builder
+                .pool_idle_timeout(IDLE_CONNECTION_TIMEOUT)
+                .default_headers(headers)
+                .build()?,
             url: append_path(&config.model_base_url, "chat/completions"),
             options: ModelOptions {
                 name: config.model_name.clone(),

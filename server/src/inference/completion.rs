@@ -2,10 +2,10 @@
 
 use async_stream::try_stream;
 use bytes::Bytes;
-use eventsource_stream::{EventStreamError, Eventsource};
 use futures_util::Stream;
 use serde::Deserialize;
 use serde::de::IgnoredAny;
+use sse_stream::SseByteStream;
 
 use super::client::MODEL_SERVER;
 use super::reasoning::{ReasoningFilter, strip_reasoning};
@@ -55,24 +55,32 @@ pub fn parse_completion_stream(
     try_stream! {
         let mut filter = ReasoningFilter::default();
         let (mut has_text, mut is_finished) = (false, false);
-        for await event in body.eventsource() {
-            let event = event.map_err(|error| match error {
-                EventStreamError::Transport(error) => error,
-                EventStreamError::Utf8(_) | EventStreamError::Parser(_) => NOT_A_COMPLETION,
-            })?;
-            if event.data == STREAM_END_DATA {
-                break;
-            }
-            let output = parse_output(event.data.as_bytes())?;
-            is_finished |= output.is_finished;
+        for await event in SseByteStream::new(body) {
+            let data = event.map_err(convert_stream_error)?.data.unwrap_or_default();
+            let output = match data.as_str() {
+                "" => continue,
+                STREAM_END_DATA => break,
+                json => parse_output(json.as_bytes())?,
+            };
             let text = filter.filter_delta(output.content);
             if !text.is_empty() {
                 has_text = true;
                 yield text;
             }
+            if output.is_finished {
+                is_finished = true;
+                break;
+            }
         }
         is_finished.then_some(()).ok_or(INCOMPLETE_ANSWER)?;
         has_text.then_some(()).ok_or(EMPTY_ANSWER)?;
+    }
+}
+
+fn convert_stream_error(error: sse_stream::Error) -> ApiError {
+    match error {
+        sse_stream::Error::Body(cause) => cause.downcast().map_or(NOT_A_COMPLETION, |error| *error),
+        _ => NOT_A_COMPLETION,
     }
 }
 

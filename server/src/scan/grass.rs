@@ -1,8 +1,11 @@
 use std::sync::LazyLock;
+use std::time::Duration;
 
+use futures_util::FutureExt;
 use garde::Validate;
 use schemars::JsonSchema;
 use serde::{Deserialize, Serialize};
+use tokio::time::timeout;
 use utoipa::ToSchema;
 
 use super::{ScanPrompt, convert_confidence, remove_repeated_species};
@@ -11,6 +14,8 @@ use crate::error::ApiError;
 use crate::inference::{AnswerSchema, ModelClient, Text};
 use crate::photo::Photo;
 use crate::profile::Profile;
+
+const MAX_DECODE_DELAY: Duration = Duration::from_millis(50);
 
 const TASK: &str = "Identify the lawn grass from the photo, whatever grass the owner's lawn is \
     said to have. Choose from the catalog, or set speciesId to null and name a species outside \
@@ -95,9 +100,11 @@ pub async fn identify_grass(
     photo: Photo,
     profile: &Profile,
 ) -> Result<GrassResult, ApiError> {
+    // Decoding overlaps the model's work, but not the upload, which it would slow down.
+    let (model_photo, upload_end) = photo.share_bytes();
     let (answer, coverage_pct) = tokio::try_join!(
-        PROMPT.request_answer::<GrassAnswer>(model, photo.clone(), profile),
-        photo.measure_green_cover_pct(),
+        PROMPT.request_answer::<GrassAnswer>(model, model_photo, profile),
+        timeout(MAX_DECODE_DELAY, upload_end).then(|_| photo.measure_green_cover_pct()),
     )?;
 
     let (scientific_name, mow_height_mm) = match answer.species.find_in_catalog() {

@@ -7,6 +7,8 @@ mod soil_values;
 mod summary;
 mod weed;
 
+use std::collections::HashSet;
+
 use garde::Validate;
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
@@ -109,6 +111,6 @@ fn remove_repeated_species<T>(
     alternatives: impl Iterator<Item = T>,
     get_name: impl Fn(&T) -> &str,
 ) -> Vec<T> {
-    let mut seen_names = std::collections::HashSet::from([primary_name.to_lowercase()]);
+    let mut seen_names = HashSet::from([primary_name.to_lowercase()]);
     alternatives.filter(|species| seen_names.insert(get_name(species).to_lowercase())).collect()
 }

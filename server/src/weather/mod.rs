@@ -80,11 +80,15 @@ impl WeatherService {
             return Ok(report);
         }
 
-        let (forecast, alerts) =
-            tokio::join!(self.sources.fetch_forecast(cell), self.sources.fetch_alerts(cell));
+        // A forecast error ends both requests. A feed error ends neither.
+        let (forecast, alerts) = tokio::try_join!(
+            biased;
+            self.sources.fetch_forecast(cell),
+            self.sources.fetch_alerts(cell).map(Ok),
+        )?;
         let ttl = if alerts.is_ok() { CACHE_TTL } else { CACHE_TTL_AFTER_FEED_FAILURE };
         let alerts = alerts.inspect_err(|error| tracing::warn!("{error}")).unwrap_or_default();
-        let report = Report { forecast: forecast?, alerts };
+        let report = Report { forecast, alerts };
 
         if is_cache_available {
             // After local midnight the cached forecast would be a day short.

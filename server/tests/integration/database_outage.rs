@@ -1,13 +1,13 @@
 use sqlx::PgPool;
-use sqlx::postgres::PgPoolOptions;
 use sward_server::config::Timeouts;
+use sward_server::database;
 use tokio::net::TcpListener;
 
 use crate::support::{TcpProxy, TestApp, TestForm, wait_until};
 
 async fn spawn_app_on_port(pool: &PgPool, port: u16) -> TestApp {
     let options = pool.connect_options().as_ref().clone().host("127.0.0.1").port(port);
-    TestApp::spawn_with(PgPoolOptions::new().connect_lazy_with(options), |config| {
+    TestApp::spawn_with(database::create_pool(options), |config| {
         config.daily_request_limit = 1;
         config.timeouts.optional_query = Timeouts::default().optional_query;
         config.timeouts.location_search = Timeouts::default().location_search;

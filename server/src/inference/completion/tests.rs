@@ -90,7 +90,7 @@ proptest! {
     ) {
         let mut events: Vec<_> = words.iter().map(|word| create_chunk(Some(word), None)).collect();
         events.push(create_chunk(None, Some("stop")));
-        let body = format!(": keep-alive\n\n{}", encode_events(&events));
+        let body = format!("\u{feff}: keep-alive\n\n{}", encode_events(&events));
 
         prop_assert_eq!(parse_stream(body.as_bytes(), chunk_length), Ok(words.concat()));
     }
