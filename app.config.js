@@ -1,4 +1,4 @@
-const { permissions } = require('./locales/en/common.json');
+const { getNativeLocales, getPermissionTexts } = require('./config/permissionTexts');
 const { version } = require('./package.json');
 
 const BUNDLE_ID = 'app.sward.mobile';
@@ -13,10 +13,11 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: getNativeLocales(),
   ios: {
     bundleIdentifier: BUNDLE_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    infoPlist: { ...getPermissionTexts('en'), NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: BUNDLE_ID,
@@ -43,15 +44,12 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: permissions.camera,
-        photosPermission: permissions.photos,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -19,7 +19,6 @@ function readSourceText() {
     readdirSync(directory, { recursive: true }).map((fileName) => path.join(directory, fileName)),
   )
     .filter((filePath) => filePath.endsWith('.js') && !filePath.endsWith('.test.js'))
-    .concat('config/permissionTexts.js')
     .map((filePath) => readFileSync(filePath, 'utf8'))
     .join('\n');
 }
@@ -30,9 +29,11 @@ const languages =
     ? requestedLanguages
     : readdirSync('locales').map((fileName) => path.parse(fileName).name);
 const english = readTranslations('en');
+// config/permissionTexts.js reads the permission prompts at build time.
+const appEntries = Object.entries(english).filter(([key]) => !key.startsWith('permissions.'));
 
 const problems = [
-  ...findUsageProblems(english, readSourceText()),
+  ...findUsageProblems(Object.fromEntries(appEntries), readSourceText()),
   ...languages.flatMap((language) =>
     findTranslationProblems(english, readTranslations(language), language).map(
       (problem) => `${language}: ${problem}`,

@@ -1,5 +1,5 @@
 import { RULES } from '../../domain/schedule/rules';
-import { taskRules } from '../../locales/en/schedule.json';
+import { taskRules } from '../../locales/en.json';
 import { RULE_TEXT_IDS } from './ruleTextIds';
 
 it.each(Object.keys(RULES))('rule %s has a title, steps and a reason', (ruleId) => {

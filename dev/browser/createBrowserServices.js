@@ -8,7 +8,8 @@ import { createBrowserPhotoFiles } from './browserPhotoFiles';
 import { layoutDirectionStore } from './BrowserFrame';
 
 // A phone's multiline input grows with its text, and shows no fast refresh badge.
-const PREVIEW_CSS = 'textarea { field-sizing: content } .__expo_fast_refresh { display: none }';
+const PREVIEW_CSS =
+  'textarea { field-sizing: content } .__expo_fast_refresh { display: none !important }';
 
 /** Stand-ins for the services that a browser lacks. */
 export async function createBrowserServices() {
