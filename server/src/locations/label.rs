@@ -2,6 +2,8 @@ use serde::Serialize;
 use sqlx::FromRow;
 use utoipa::ToSchema;
 
+use super::countries::get_country_name;
+
 #[derive(FromRow)]
 pub struct LocationRow {
     name: String,
@@ -15,7 +17,7 @@ pub struct LocationRow {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Location {
-    /// Name, region and country code. Unique within a response.
+    /// Name, region and country. Unique within a response.
     label: String,
     lat: f64,
     lon: f64,
@@ -51,9 +53,10 @@ impl LocationRow {
         let is_readable_code =
             self.region_code.len() > 1 && self.region_code.chars().all(char::is_alphabetic);
         let region = self.region_name.as_ref().or(is_readable_code.then_some(&self.region_code));
+        let country = get_country_name(&self.country_code);
         match region.filter(|region| **region != self.name) {
-            Some(region) => format!("{}, {region}, {}", self.name, self.country_code),
-            None => format!("{}, {}", self.name, self.country_code),
+            Some(region) => format!("{}, {region}, {country}", self.name),
+            None => format!("{}, {country}", self.name),
         }
     }
 

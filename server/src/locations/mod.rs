@@ -1,5 +1,6 @@
 //! City and postcode search over imported GeoNames dumps.
 
+mod countries;
 mod geonames;
 mod import;
 mod label;

@@ -1,12 +1,10 @@
-use isocountry::CountryCode;
-
+use super::countries::find_country_codes;
 use super::{create_search_key, postcode};
 
 /// The longest region or country that may follow a name without a comma: "New South Wales".
 const MAX_QUALIFIER_WORD_COUNT: usize = 3;
 /// Shorter prefixes match too many names to be useful.
 const MIN_PREFIX_LENGTH: usize = 3;
-const MIN_COUNTRY_NAME_LENGTH: usize = 4;
 
 /// One reading of what the user typed.
 #[derive(Debug, PartialEq)]
@@ -68,15 +66,7 @@ fn list_terms(name: &str, area: Option<Area>) -> Vec<SearchTerm> {
 
 fn parse_area(qualifier: &str) -> Option<Area> {
     let key = Some(create_search_key(qualifier)).filter(|key| !key.is_empty())?;
-    let is_match = |country: &&CountryCode| {
-        country.alpha2().eq_ignore_ascii_case(&key)
-            || country.alpha3().eq_ignore_ascii_case(&key)
-            || (key == "uk" && **country == CountryCode::GBR)
-            || (key.len() >= MIN_COUNTRY_NAME_LENGTH
-                && create_search_key(country.name()).starts_with(&key))
-    };
-    let country_codes = CountryCode::iter().filter(is_match).map(CountryCode::alpha2).collect();
-    Some(Area { region_key: Some(key), country_codes })
+    Some(Area { country_codes: find_country_codes(&key), region_key: Some(key) })
 }
 
 #[cfg(test)]

@@ -2,7 +2,8 @@
 -- $4 region key of the area, $5 preferred country, $6 result count.
 WITH candidates AS (
     -- The score is ln(population) plus bonuses, so a bonus of 5 outweighs 150 times the population.
-    SELECT *, CASE WHEN is_primary_name THEN 5 ELSE 3 END AS match_bonus
+    -- A small town's other names are mostly historic, so they rank last.
+    SELECT *, CASE WHEN is_primary_name THEN 5 WHEN is_prefix_indexed THEN 3 ELSE -10 END AS match_bonus
     FROM location_names
     WHERE search_key = $1
     UNION ALL

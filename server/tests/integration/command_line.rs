@@ -88,6 +88,6 @@ async fn import_locations_needs_only_an_empty_database(pool: PgPool) {
 
     assert_eq!(
         TestApp::spawn(pool).await.search_labels(&[("query", "salem")]).await,
-        ["Salem, OR, US"]
+        ["Salem, OR, United States"]
     );
 }

@@ -12,7 +12,7 @@ async fn importing_again_replaces_a_location(pool: PgPool) {
 
     import_rows(&pool, &[build_city_row(1, "Oldbury", "US.OR", 1000)]).await.unwrap();
 
-    assert_eq!(search(&pool, "old").await, ["Oldbury, OR, US"]);
+    assert_eq!(search(&pool, "old").await, ["Oldbury, OR, United States"]);
 }
 
 #[sqlx::test]
@@ -28,7 +28,7 @@ async fn a_feature_that_is_not_a_populated_place_is_skipped(pool: PgPool) {
 
     import_rows(&pool, &[mountain, build_city_row(2, "Hood River", "US.OR", 7000)]).await.unwrap();
 
-    assert_eq!(search(&pool, "hood").await, ["Hood River, OR, US"]);
+    assert_eq!(search(&pool, "hood").await, ["Hood River, OR, United States"]);
 }
 
 #[sqlx::test]
