@@ -38,7 +38,7 @@ test('a searched location sets the climate, the grass names and the forecast', a
   await openLocationStep(page);
 
   await page.getByRole('textbox', { name: 'Search by town or postcode' }).fill(' sydney ');
-  await press(page, /^Sydney,.* AU$/);
+  await press(page, /^Sydney,.* Australia$/);
   await expect(page.getByRole('radio', { name: 'Hot and humid' })).toBeChecked();
   await continueTo(page, 'Which grass do you have?');
   await press(page, /^Buffalo/, 'radio');

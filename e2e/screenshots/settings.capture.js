@@ -27,7 +27,7 @@ test('onboarding', async ({ page }) => {
   await pressKey(page, 'common.continue');
   await captureScreen(page, 'onboarding-location');
   await findByKey(page, 'textbox', 'location.search').fill('Sydney');
-  const result = page.getByRole('button', { name: /^Sydney.*AU$/ }).first();
+  const result = page.getByRole('button', { name: /^Sydney.*Australia$/ }).first();
   await expect(result).toBeVisible();
   await captureScreen(page, 'onboarding-location-results');
   await result.click();
