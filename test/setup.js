@@ -1,3 +1,4 @@
+import failOnConsole from 'jest-fail-on-console';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -16,3 +17,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 setUpTests();
+
+// A warning, such as a missing translation or an update outside act(), fails the test.
+failOnConsole();

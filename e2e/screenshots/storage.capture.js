@@ -3,6 +3,8 @@ import { captureScreen, openApp, translate } from './capture';
 
 test('unreadable data', async ({ page }) => {
   await openApp(page, { tasks: { tasks: 'not a list' } });
-  await expect(page.getByText(translate('storage.parts.tasks')).first()).toBeVisible();
+  await expect(
+    page.getByText(translate('storage.unreadable', { parts: translate('storage.parts.tasks') })),
+  ).toBeVisible();
   await captureScreen(page, 'storage-unreadable');
 });

@@ -15,6 +15,8 @@ export function createI18n(language, locale = language) {
       en: { translation: loadTranslations('en') },
       [language]: { translation: loadTranslations(language) },
     },
+    saveMissing: true,
+    missingKeyHandler: (_languages, _namespace, key) => console.warn(`Missing translation: ${key}`),
     // React Native renders strings as text, so escaping would show HTML entities.
     interpolation: { escapeValue: false },
   });

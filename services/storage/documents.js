@@ -1,6 +1,7 @@
 export const FORMAT_VERSION = 1;
 
 const DOCUMENT_FILE_NAME = /^(.+)\.json(\.tmp)?$/;
+const UNACKNOWLEDGED_FILE_NAME = /^(.+)\.json(\.tmp)?\.unreadable-\d+$/;
 
 const getFileName = (name) => `${name}.json`;
 const getTemporaryFileName = (name) => `${name}.json.tmp`;
@@ -34,6 +35,11 @@ export function createDocuments(dataFiles) {
       .filter(dataFiles.hasFile)
       .forEach((fileName) => dataFiles.moveFile(fileName, `${fileName}.unreadable-${Date.now()}`));
     protectedNames.delete(name);
+  }
+
+  function listNames(fileNamePattern) {
+    const names = dataFiles.listFileNames().map((fileName) => fileName.match(fileNamePattern)?.[1]);
+    return [...new Set(names.filter(Boolean))];
   }
 
   function parseFile(fileName, schema) {
@@ -70,11 +76,16 @@ export function createDocuments(dataFiles) {
       finishWrite(name);
     },
 
-    listDocumentNames() {
-      const names = dataFiles
+    listDocumentNames: () => listNames(DOCUMENT_FILE_NAME),
+
+    /** Lists the documents that were found unreadable and are not yet acknowledged. */
+    listUnreadableNames: () => listNames(UNACKNOWLEDGED_FILE_NAME),
+
+    acknowledgeUnreadableFiles() {
+      dataFiles
         .listFileNames()
-        .map((fileName) => fileName.match(DOCUMENT_FILE_NAME)?.[1]);
-      return [...new Set(names.filter(Boolean))];
+        .filter((fileName) => UNACKNOWLEDGED_FILE_NAME.test(fileName))
+        .forEach((fileName) => dataFiles.moveFile(fileName, `${fileName}.acknowledged`));
     },
 
     /** Deletes every file, renamed ones included, except the documents in `keptNames`. */

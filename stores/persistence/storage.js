@@ -29,7 +29,7 @@ export function createStorageStore(dataFiles) {
 
     return {
       hasUnsavedChanges: false,
-      unreadableNames: [],
+      unreadableNames: documents.listUnreadableNames(),
 
       listDocumentNames: documents.listDocumentNames,
 
@@ -51,7 +51,10 @@ export function createStorageStore(dataFiles) {
 
       flushWrites,
 
-      dismissUnreadableNames: () => set({ unreadableNames: [] }),
+      dismissUnreadableNames() {
+        set({ unreadableNames: [] });
+        documents.acknowledgeUnreadableFiles();
+      },
 
       /**
        * Deletes the stored data and ignores later writes, so that a request still in flight cannot
