@@ -58,6 +58,14 @@ it('lays out Arabic right to left', async () => {
   expect(app.services.device.setLayoutDirection).toHaveBeenCalledWith(true);
 });
 
+it('applies the chosen theme to system UI', async () => {
+  const preferences = { themePreference: 'dark', areRemindersEnabled: true };
+
+  const app = await renderApp({ data: { preferences } });
+
+  expect(app.services.device.setThemePreference).toHaveBeenCalledWith('dark');
+});
+
 describe('a render error', () => {
   const failure = { isActive: true };
 

@@ -19,19 +19,20 @@ function LanguageProvider({ children }) {
   const language = useAppStore('profile', (state) => state.profile.language);
   const unitSystem = useAppStore('profile', (state) => state.profile.unitSystem);
   const locale = getFormatLocale(language, device.getLocale().regionCode);
+  const { isRightToLeft = false } = findLanguage(language);
 
   const i18n = useMemo(() => createI18n(language, locale), [language, locale]);
   const formatters = useMemo(
     () => ({
-      ...createQuantityFormatters({ t: i18n.t, locale, unitSystem }),
+      ...createQuantityFormatters({ t: i18n.t, locale, unitSystem, isRightToLeft }),
       ...createDateFormatters({ t: i18n.t, locale }),
     }),
-    [i18n, locale, unitSystem],
+    [i18n, locale, unitSystem, isRightToLeft],
   );
 
   useEffect(() => {
-    device.setLayoutDirection(findLanguage(language).isRightToLeft ?? false);
-  }, [device, language]);
+    device.setLayoutDirection(isRightToLeft);
+  }, [device, isRightToLeft]);
 
   return (
     <I18nextProvider i18n={i18n}>
@@ -41,6 +42,7 @@ function LanguageProvider({ children }) {
 }
 
 function ThemeProvider({ children }) {
+  const { device } = useServices();
   const systemScheme = useColorScheme();
   const preference = useAppStore('preferences', (state) => state.themePreference);
   const language = useAppStore('profile', (state) => state.profile.language);
@@ -50,6 +52,10 @@ function ThemeProvider({ children }) {
     () => createTheme({ isDark, ...findLanguage(language) }),
     [isDark, language],
   );
+
+  useEffect(() => {
+    device.setThemePreference(preference);
+  }, [device, preference]);
 
   return (
     <ThemeContext value={theme}>

@@ -49,6 +49,7 @@ export function createTestServices({
       appVersion: '1.0.0',
       getLocale: () => locale,
       setLayoutDirection: jest.fn(),
+      setThemePreference: jest.fn(),
       openSystemSettings: jest.fn(),
       openUrl: jest.fn(),
     },

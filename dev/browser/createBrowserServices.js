@@ -29,6 +29,10 @@ export async function createBrowserServices() {
         document.dir = direction;
         layoutDirectionStore.setState({ direction });
       },
+      setThemePreference(preference) {
+        document.documentElement.style.colorScheme =
+          preference === 'system' ? 'light dark' : preference;
+      },
       openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
     },
   };

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { I18nManager } from 'react-native';
+import { Appearance, I18nManager } from 'react-native';
 
 export function createDevice() {
   let hasSetLayoutDirection = false;
@@ -34,6 +34,10 @@ export function createDevice() {
         await reloadAppAsync('Layout direction changed');
       }
     },
+
+    /** Applies the theme to system UI too, such as the date and photo pickers. */
+    setThemePreference: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
 
     openSystemSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
