@@ -71,3 +71,16 @@ test('a double tap on Continue advances one step', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Where is your lawn?' })).toBeVisible();
 });
+
+test('a double tap on the last Continue does not accept the disclaimer', async ({ page }) => {
+  await openLocationStep(page);
+  await press(page, 'Skip for now');
+  await continueTo(page, 'Which grass do you have?');
+  await continueTo(page, 'What is your soil like?');
+  await continueTo(page, 'How big is your lawn?');
+  await page.getByRole('textbox', { name: 'Lawn size' }).fill('240');
+
+  await page.getByRole('button', { name: 'Continue' }).dblclick();
+
+  await expect(page.getByRole('heading', { name: 'Before you start' })).toBeVisible();
+});

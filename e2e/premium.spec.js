@@ -40,3 +40,13 @@ test('a subscription expired from the dev menu reverts to free', async ({ page }
 
   await expect(page.getByText('0 messages left', { exact: true })).toBeVisible();
 });
+
+test('a double tap on the plan leaves the paywall open', async ({ page }) => {
+  await openApp(page);
+  await press(page, 'Settings');
+
+  await page.getByRole('button', { name: /^Free plan/ }).dblclick({ delay: 50 });
+  await press(page, 'Restore purchases');
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+});

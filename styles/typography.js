@@ -16,6 +16,7 @@ const TEXT_VARIANTS = {
   section: { fontSize: 20, lineHeight: 26, weight: 800, letterSpacing: -0.4 },
   row: { fontSize: 16, lineHeight: 22, weight: 600, letterSpacing: -0.2 },
   body: { fontSize: 15, lineHeight: 21, weight: 400, letterSpacing: -0.1 },
+  bodyItalic: { fontSize: 15, lineHeight: 21, weight: 400, letterSpacing: 0, isItalic: true },
   bodyStrong: { fontSize: 15, lineHeight: 21, weight: 600, letterSpacing: -0.1 },
   caption: { fontSize: 13, lineHeight: 18, weight: 400, letterSpacing: 0 },
   captionStrong: { fontSize: 13, lineHeight: 18, weight: 600, letterSpacing: 0 },
@@ -25,7 +26,11 @@ const TEXT_VARIANTS = {
 // Thai, Devanagari and Arabic marks extend beyond Latin line heights.
 const SYSTEM_FONT_LINE_HEIGHT_RATIO = 1.45;
 
-function createTextStyle({ weight, ...metrics }, needsSystemFont) {
+function createTextStyle({ weight, isItalic, ...metrics }, needsSystemFont) {
+  // Inter's italic is not bundled, and iOS does not slant a font that has none.
+  if (isItalic) {
+    return { ...metrics, fontStyle: 'italic' };
+  }
   if (!needsSystemFont) {
     return { ...metrics, fontFamily: FONT_FAMILIES[weight] };
   }

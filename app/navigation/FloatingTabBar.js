@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Icon, Text, Touchable, useIsKeyboardVisible } from '../../components/ui';
@@ -21,6 +21,9 @@ const TABS = {
   Watering: { labelKey: 'tabs.watering', icon: 'water' },
   Assistant: { labelKey: 'tabs.assistant', icon: 'chat' },
 };
+
+// A narrower window gives its margins to the labels.
+const MIN_REGULAR_WIDTH = 375;
 
 function Tab({ routeName, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -50,6 +53,7 @@ export function FloatingTabBar({ state, navigation }) {
   const { isRightToLeft } = useTheme();
   const bottom = useTabBarOffset();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const [tabWidth, setTabWidth] = useState(0);
 
   const highlightOffset = state.index * tabWidth * (isRightToLeft ? -1 : 1);
@@ -65,7 +69,7 @@ export function FloatingTabBar({ state, navigation }) {
     return null;
   }
   return (
-    <View style={[styles.bar, { bottom }]}>
+    <View style={[styles.bar, isCompact && styles.compactBar, { bottom }]}>
       <View role="tablist" style={styles.pill} onLayout={handleLayout}>
         <Animated.View style={[styles.highlight, { width: tabWidth }, highlightStyle]} />
         {state.routes.map((route, index) => (
@@ -79,7 +83,7 @@ export function FloatingTabBar({ state, navigation }) {
       </View>
       <Touchable
         aria-label={t('tabs.scan')}
-        style={styles.scanButton}
+        style={[styles.scanButton, isCompact && styles.compactScanButton]}
         onPress={() => navigation.navigate('ScanPicker')}
       >
         <Icon name="line-scan" size={28} color="onPrimary" />
@@ -97,6 +101,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     gap: SPACING.sm,
   },
+  compactBar: { start: 6, end: 6, gap: SPACING.xs },
   pill: {
     flex: 1,
     padding: TAB_BAR.padding,
@@ -113,7 +118,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primaryTint,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  tab: { flex: 1, paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
   scanButton: {
     width: TAB_BAR.height,
     borderRadius: RADIUS.pill,
@@ -122,4 +127,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactScanButton: { width: 52, height: 52, alignSelf: 'center' },
 }));

@@ -1,9 +1,9 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { OverlayHost } from '../../components/shared/ui/OverlayHost';
 import { StorageNotice } from '../../components/shared/ui/StorageNotice';
+import { SheetHost } from '../../components/ui/SheetHost';
 import { useTheme } from '../../styles/theme';
 
 /** The navigation container, with the hosts of sheets, toasts, dialogs and storage notices. */
@@ -17,9 +17,9 @@ export function NavigationRoot({ children }) {
 
   return (
     <NavigationContainer theme={navigationTheme} direction={isRightToLeft ? 'rtl' : 'ltr'}>
-      <PortalProvider>
+      <SheetHost>
         <StorageNotice>{children}</StorageNotice>
-      </PortalProvider>
+      </SheetHost>
       <OverlayHost />
     </NavigationContainer>
   );

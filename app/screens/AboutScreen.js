@@ -1,5 +1,5 @@
-import { useOpenLink } from '../../components/settings/hooks/useOpenLink';
 import { AboutView } from '../../components/settings/ui/AboutView';
+import { useOpenLink } from '../../components/shared/hooks/useOpenLink';
 import { useServices } from '../../stores/AppContext';
 
 export function AboutScreen({ navigation }) {

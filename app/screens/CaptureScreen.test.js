@@ -267,6 +267,17 @@ describe('at launch', () => {
     expect(services.photoFiles.deleteTemporaryPhotos).not.toHaveBeenCalled();
   });
 
+  it('takes a recovered photo to the assistant', async () => {
+    const services = createTestServices();
+    services.photoPicker.getPendingPhoto.mockResolvedValue(PICKED_PHOTO);
+    const app = await renderApp({ services });
+
+    await press(app, 'Ask assistant about this');
+
+    expect(app.navigation.getCurrentRoute().name).toBe('Assistant');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+  });
+
   it('deletes the cache files of an interrupted scan', async () => {
     const { services } = await renderApp();
 

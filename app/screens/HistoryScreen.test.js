@@ -6,7 +6,10 @@ import { createMemoryPhotoFiles } from '../../test/memoryFiles';
 import { advanceTime, press, renderApp } from '../../test/renderApp';
 
 // The swipe needs native gestures; the browser flows cover it.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
+// Jest resolves the compiled build, whose callbacks Babel cannot make worklets. Metro takes this one.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 
 function renderHistory(scans) {
   const photoFiles = createMemoryPhotoFiles(scans.map((scan) => scan.imageFileName));

@@ -1,7 +1,7 @@
 import { RecentScans } from '../../components/history/RecentScans';
 import { useScanPicker } from '../../components/scan/hooks/useScanPicker';
-import { PhotoSourceSheet } from '../../components/scan/ui/PhotoSourceSheet';
 import { ScanPickerView } from '../../components/scan/ui/ScanPickerView';
+import { ScanTipSheet } from '../../components/scan/ui/ScanTipSheet';
 
 export function ScanPickerScreen({ navigation }) {
   const picker = useScanPicker();
@@ -17,7 +17,7 @@ export function ScanPickerScreen({ navigation }) {
     >
       <RecentScans />
       {picker.selectedType && (
-        <PhotoSourceSheet
+        <ScanTipSheet
           type={picker.selectedType}
           onPicked={picker.openCapture}
           onClose={picker.clearType}

@@ -81,6 +81,27 @@ it('links to the system settings when the camera is denied', async () => {
   expect(app.services.device.openSystemSettings).toHaveBeenCalled();
 });
 
+it('no longer says that the camera is denied after a visit to the settings', async () => {
+  const app = await renderPicker();
+  app.services.photoPicker.pickPhoto.mockResolvedValueOnce({ status: 'denied' });
+  await press(app, 'Grass');
+  await press(app, 'Take a photo');
+
+  await press(app, 'Open settings');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('shows progress while a library photo is downloaded', async () => {
+  const app = await renderPicker();
+  app.services.photoPicker.pickPhoto.mockReturnValueOnce(new Promise(() => {}));
+  await press(app, 'Grass');
+
+  await press(app, 'Choose from library');
+
+  expect(screen.getByRole('button', { name: 'Choose from library' })).toBeBusy();
+});
+
 it('keeps the library usable when the camera is denied', async () => {
   const app = await renderPicker();
   app.services.photoPicker.pickPhoto.mockResolvedValueOnce({ status: 'denied' });

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { MAX_LOCATION_QUERY_LENGTH } from '../../services/api/locations';
-import { useServices } from '../../stores/AppContext';
 import { QuestionLayout } from '../profile/ui/QuestionLayout';
 import { CardList, IconButton, ListRow, TextField, useIsKeyboardVisible } from '../ui';
 import { useDevicePosition } from './hooks/useDevicePosition';
@@ -17,12 +16,11 @@ import { MapIllustration } from './ui/MapIllustration';
 /** Choosing a location submits at once, as `onSubmit({ needsClimateCheck })`. */
 export function LocationQuestion(layoutProps) {
   const { t } = useTranslation();
-  const { device } = useServices();
   const isKeyboardVisible = useIsKeyboardVisible();
   const locationLabel = useLocationLabel();
   const search = useLocationSearch();
   const { saveLocation, removeLocation } = useLocationEditor(layoutProps.onSubmit);
-  const { status, locateDevice } = useDevicePosition(selectLocation);
+  const { status, locateDevice, openSettings } = useDevicePosition(selectLocation);
 
   function selectLocation(location) {
     Keyboard.dismiss();
@@ -57,7 +55,7 @@ export function LocationQuestion(layoutProps) {
         <DevicePositionButton
           status={status}
           onLocate={locateDevice}
-          onOpenSettings={device.openSystemSettings}
+          onOpenSettings={openSettings}
         />
       )}
       <TextField

@@ -2,8 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { COLUMBUS } from '../../test/factories';
 import { FakeServer } from '../../test/FakeServer';
-import { pressAndWait, renderQuestion } from '../../test/profileQuestions';
-import { advanceTime } from '../../test/renderApp';
+import { advanceTime, press, renderApp } from '../../test/renderApp';
 
 const PERTH = { label: 'Perth, AU', lat: -31.95, lon: 115.86, countryCode: 'AU' };
 const RALEIGH = { label: 'Raleigh, NC, US', lat: 35.77, lon: -78.64, countryCode: 'US' };
@@ -19,7 +18,8 @@ const listSearches = (app) =>
 function openEditor({ locations = [PERTH, RALEIGH], positionResult, ...options } = {}) {
   const server = new FakeServer();
   server.respond('/locations', { locations });
-  return renderQuestion(['ProfileField', { field: 'location' }], {
+  return renderApp({
+    route: ['ProfileField', { field: 'location' }],
     location: { getApproximatePosition: async () => positionResult },
     server,
     ...options,
@@ -45,7 +45,7 @@ describe('search', () => {
     const app = await openEditor();
     await searchFor(app, 'perth');
 
-    await pressAndWait(app, 'Perth, AU');
+    await press(app, 'Perth, AU');
 
     expect(getProfile(app)).toMatchObject({
       lat: -31.95,
@@ -96,7 +96,7 @@ describe('search', () => {
     await searchFor(app, 'perth');
     app.services.server.respond('/locations', { locations: [PERTH] });
 
-    await pressAndWait(app, 'Retry');
+    await press(app, 'Retry');
 
     expect(await screen.findByText('Perth, AU')).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('search', () => {
   it('credits GeoNames with a link', async () => {
     const app = await openEditor();
 
-    await pressAndWait(app, /GeoNames/, 'link');
+    await press(app, /GeoNames/, 'link');
 
     expect(app.services.device.openUrl).toHaveBeenCalledWith('https://www.geonames.org/');
   });
@@ -129,7 +129,7 @@ describe('device position', () => {
   it('replaces the earlier location and its label', async () => {
     const app = await openEditor({ data: { profile: COLUMBUS }, positionResult: LOCATED });
 
-    await pressAndWait(app, 'Use my location');
+    await press(app, 'Use my location');
 
     expect(getProfile(app)).toMatchObject({ lat: -33.87, placeLabel: null, hemisphere: 'south' });
   });
@@ -137,16 +137,25 @@ describe('device position', () => {
   it('links to the system settings after a refusal', async () => {
     const app = await openEditor({ positionResult: { status: 'denied' } });
 
-    await pressAndWait(app, 'Use my location');
-    await pressAndWait(app, 'Open settings');
+    await press(app, 'Use my location');
+    await press(app, 'Open settings');
 
     expect(app.services.device.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('no longer says that it is denied after a visit to the settings', async () => {
+    const app = await openEditor({ positionResult: { status: 'denied' } });
+    await press(app, 'Use my location');
+
+    await press(app, 'Open settings');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('explains a failure', async () => {
     const app = await openEditor({ positionResult: { status: 'failed' } });
 
-    await pressAndWait(app, 'Use my location');
+    await press(app, 'Use my location');
 
     expect(screen.getByText(/^Your location couldn't be found/)).toBeOnTheScreen();
   });
@@ -157,8 +166,8 @@ describe('device position', () => {
       resolvePosition = resolve;
     });
     const app = await openEditor({ positionResult: slowResult });
-    await pressAndWait(app, 'Use my location');
-    await pressAndWait(app, 'Back');
+    await press(app, 'Use my location');
+    await press(app, 'Back');
 
     await act(async () => resolvePosition(LOCATED));
 
@@ -170,9 +179,9 @@ describe('climate after a move', () => {
   it('changes once the user confirms the new suggestion', async () => {
     const app = await openEditor();
     await searchFor(app, 'perth');
-    await pressAndWait(app, 'Perth, AU');
+    await press(app, 'Perth, AU');
 
-    await pressAndWait(app, 'Done');
+    await press(app, 'Done');
 
     expect(getProfile(app).climateZone).toBe('mediterranean');
   });
@@ -180,9 +189,9 @@ describe('climate after a move', () => {
   it('stays if the user does not confirm', async () => {
     const app = await openEditor();
     await searchFor(app, 'perth');
-    await pressAndWait(app, 'Perth, AU');
+    await press(app, 'Perth, AU');
 
-    await pressAndWait(app, 'Back');
+    await press(app, 'Back');
 
     expect(getProfile(app).climateZone).toBe('transition');
   });
@@ -191,7 +200,7 @@ describe('climate after a move', () => {
     const app = await openEditor();
     await searchFor(app, 'raleigh');
 
-    await pressAndWait(app, 'Raleigh, NC, US');
+    await press(app, 'Raleigh, NC, US');
 
     expect(app.navigation.getCurrentRoute().name).toBe('Home');
   });
@@ -201,7 +210,7 @@ it('keeps the seasons when the location is removed', async () => {
   const profile = { lat: -31.95, lon: 115.86, placeLabel: 'Perth, AU', hemisphere: 'south' };
   const app = await openEditor({ data: { profile } });
 
-  await pressAndWait(app, 'Remove location');
+  await press(app, 'Remove location');
 
   expect(getProfile(app)).toMatchObject({
     lat: null,

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { DoubleTapGuard } from '../profile/ui/DoubleTapGuard';
 import { useUpdateProfile } from '../shared/hooks/useProfile';
-import { Button, EmptyState, Screen } from '../ui';
+import { Button, DoubleTapGuard, EmptyState, Screen } from '../ui';
 import { StepHeader } from './ui/StepHeader';
 
 export function DisclaimerStep({ navigation, route }) {
@@ -10,7 +9,7 @@ export function DisclaimerStep({ navigation, route }) {
   const updateProfile = useUpdateProfile();
 
   return (
-    <DoubleTapGuard>
+    <>
       <Screen
         header={<StepHeader step={route.name} onBack={navigation.goBack} />}
         footer={
@@ -26,6 +25,7 @@ export function DisclaimerStep({ navigation, route }) {
           message={t('common.disclaimer')}
         />
       </Screen>
-    </DoubleTapGuard>
+      <DoubleTapGuard />
+    </>
   );
 }

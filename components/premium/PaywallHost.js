@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useAppStore, useServices, useStores } from '../../stores/AppContext';
 import { useIsPremium } from '../shared/hooks/useQuota';
@@ -20,10 +18,6 @@ function PaywallSheet({ paywall }) {
   const offersState = useOffers();
   const purchaseState = usePurchase(handleActivated);
   const isRequestLimit = paywall.reason === 'dailyLimit';
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   function handleActivated() {
     haptics.playSuccess();

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { SUBSCRIPTIONS_URL } from '../../services/billing/subscriptionsUrl';
-import { useAppStore, useServices } from '../../stores/AppContext';
+import { useAppStore } from '../../stores/AppContext';
 import { useFormatters } from '../shared/hooks/useFormatters';
+import { useOpenLink } from '../shared/hooks/useOpenLink';
 import { useOverlays } from '../shared/hooks/useOverlays';
 import { useIsPremium } from '../shared/hooks/useQuota';
 import { CardList, Icon, ListRow } from '../ui';
@@ -10,7 +11,7 @@ import { CardList, Icon, ListRow } from '../ui';
 /** The Settings card that shows the user's plan. */
 export function PlanSection() {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const openLink = useOpenLink();
   const { formatFullDate } = useFormatters();
   const { openPaywall } = useOverlays();
   const { plan, expiresAt } = useAppStore('entitlement', (state) => state.entitlement);
@@ -43,7 +44,7 @@ export function PlanSection() {
         tone="neutral"
         title={t('premium.manage')}
         trailing={<Icon name="open-in-new" size={20} color="secondaryText" />}
-        onPress={() => device.openUrl(SUBSCRIPTIONS_URL)}
+        onPress={() => openLink(SUBSCRIPTIONS_URL)}
       />
     </CardList>
   );

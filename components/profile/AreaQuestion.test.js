@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderQuestion } from '../../test/profileQuestions';
-import { press } from '../../test/renderApp';
+import { press, renderApp } from '../../test/renderApp';
 
 const GERMAN_LOCALE = { languageTags: ['en-DE'], regionCode: 'DE', decimalSeparator: ',' };
 
 const getAreaM2 = (app) => app.stores.profile.getState().profile.areaValue;
-const openEditor = (options) => renderQuestion(['ProfileField', { field: 'area' }], options);
+const openEditor = (options) =>
+  renderApp({ route: ['ProfileField', { field: 'area' }], ...options });
 const enterArea = (app, text) => app.user.paste(screen.getByLabelText('Lawn size'), text);
 
 it('reads "9,000" sq ft as nine thousand', async () => {

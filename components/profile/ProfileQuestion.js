@@ -1,11 +1,11 @@
 import { LocationQuestion } from '../location/LocationQuestion';
+import { DoubleTapGuard } from '../ui';
 import { AreaQuestion } from './AreaQuestion';
 import { ClimateQuestion } from './ClimateQuestion';
 import { GrassQuestion } from './GrassQuestion';
 import { HemisphereQuestion } from './HemisphereQuestion';
 import { LanguageQuestion } from './LanguageQuestion';
 import { SoilQuestion } from './SoilQuestion';
-import { DoubleTapGuard } from './ui/DoubleTapGuard';
 import { UnitsQuestion } from './UnitsQuestion';
 
 const QUESTIONS = {
@@ -26,8 +26,9 @@ const QUESTIONS = {
 export function ProfileQuestion(props) {
   const Question = QUESTIONS[props.field];
   return (
-    <DoubleTapGuard>
+    <>
       <Question {...props} />
-    </DoubleTapGuard>
+      <DoubleTapGuard />
+    </>
   );
 }

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { M2_PER_SQUARE_FOOT } from '../../domain/units';
-import { pressAndWait } from '../../test/profileQuestions';
-import { renderApp } from '../../test/renderApp';
+import { press, renderApp } from '../../test/renderApp';
 
 const getProfile = (app) => app.stores.profile.getState().profile;
 const openSettings = (profile) => renderApp({ data: { profile }, route: ['Settings'] });
 
 async function chooseOption(app, rowName, optionName) {
-  await pressAndWait(app, rowName);
-  await pressAndWait(app, optionName, 'radio');
-  await pressAndWait(app, 'Done');
+  await press(app, rowName);
+  await press(app, optionName, 'radio');
+  await press(app, 'Done');
 }
 
 it.each([
@@ -31,13 +30,13 @@ it.each([
 
 it('keeps 1,000 sq ft through ten unit switches', async () => {
   const app = await openSettings({ unitSystem: 'imperial', areaValue: 1000 * M2_PER_SQUARE_FOOT });
-  await pressAndWait(app, /^Units/);
+  await press(app, /^Units/);
 
   for (let roundTripCount = 0; roundTripCount < 5; roundTripCount += 1) {
-    await pressAndWait(app, /Metric/, 'radio');
-    await pressAndWait(app, /Imperial/, 'radio');
+    await press(app, /Metric/, 'radio');
+    await press(app, /Imperial/, 'radio');
   }
-  await pressAndWait(app, 'Done');
+  await press(app, 'Done');
 
   expect(screen.getByText('1,000 sq ft')).toBeOnTheScreen();
 });
@@ -53,7 +52,7 @@ it('offers to regenerate the plan after a change that affects it', async () => {
 it('turns on "No weedkillers"', async () => {
   const app = await openSettings();
 
-  await pressAndWait(app, /^No weedkillers/, 'switch');
+  await press(app, /^No weedkillers/, 'switch');
 
   expect(getProfile(app).avoidHerbicides).toBe(true);
 });
@@ -61,7 +60,7 @@ it('turns on "No weedkillers"', async () => {
 it('schedules reminders when they are turned on', async () => {
   const app = await openSettings();
 
-  await pressAndWait(app, 'Task reminders', 'switch');
+  await press(app, 'Task reminders', 'switch');
 
   expect(await app.services.notifier.listScheduled()).not.toEqual([]);
 });
@@ -69,16 +68,16 @@ it('schedules reminders when they are turned on', async () => {
 it('edits the weekly watering target', async () => {
   const app = await openSettings();
 
-  await pressAndWait(app, /^Weekly watering target/);
+  await press(app, /^Weekly watering target/);
   await app.user.paste(screen.getByDisplayValue('25'), '30');
-  await pressAndWait(app, 'Save');
+  await press(app, 'Save');
 
   expect(getProfile(app).weeklyWaterTargetMm).toBe(30);
 });
 
 it('keeps the chosen theme after a restart', async () => {
   const app = await openSettings();
-  await pressAndWait(app, 'Dark', 'radio');
+  await press(app, 'Dark', 'radio');
   screen.unmount();
 
   await renderApp({ services: app.services, route: ['Settings'] });
@@ -90,7 +89,7 @@ describe('language', () => {
   it('lists all 34 languages', async () => {
     const app = await openSettings();
 
-    await pressAndWait(app, /^Language/);
+    await press(app, /^Language/);
 
     expect(screen.getAllByRole('radio')).toHaveLength(34);
   });
@@ -98,8 +97,8 @@ describe('language', () => {
   it('switches to a right-to-left layout for Hebrew', async () => {
     const app = await openSettings();
 
-    await pressAndWait(app, /^Language/);
-    await pressAndWait(app, 'עברית', 'radio');
+    await press(app, /^Language/);
+    await press(app, 'עברית', 'radio');
 
     expect(app.services.device.setLayoutDirection).toHaveBeenLastCalledWith(true);
   });
@@ -110,8 +109,8 @@ describe('language', () => {
       throw new Error('No space left on device.');
     });
 
-    await pressAndWait(app, /^Language/);
-    await pressAndWait(app, 'עברית', 'radio');
+    await press(app, /^Language/);
+    await press(app, 'עברית', 'radio');
 
     expect(app.services.device.setLayoutDirection).not.toHaveBeenCalledWith(true);
   });
@@ -121,7 +120,7 @@ describe('About', () => {
   it('shows the version', async () => {
     const app = await openSettings();
 
-    await pressAndWait(app, 'About');
+    await press(app, 'About');
 
     expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
   });
@@ -129,7 +128,7 @@ describe('About', () => {
   it('links to the weather source', async () => {
     const app = await renderApp({ route: ['About'] });
 
-    await pressAndWait(app, 'Weather data by Open-Meteo.com', 'link');
+    await press(app, 'Weather data by Open-Meteo.com', 'link');
 
     expect(app.services.device.openUrl).toHaveBeenCalledWith('https://open-meteo.com/');
   });
@@ -138,7 +137,7 @@ describe('About', () => {
     const app = await renderApp({ route: ['About'] });
     app.services.device.openUrl.mockRejectedValue(new Error('No handler for the URL.'));
 
-    await pressAndWait(app, 'OFL 1.1', 'link');
+    await press(app, 'OFL 1.1', 'link');
 
     expect(screen.getByText("That link couldn't be opened.")).toBeOnTheScreen();
   });

@@ -5,18 +5,24 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
-/** A tinted notice, with an optional second paragraph (`detail`) and action. */
+/**
+ * A tinted notice, with an optional second paragraph (`detail`) and action. `isAnnounced` is for
+ * the outcome of something that the user has just done.
+ */
 export function Banner({
   message,
   detail,
   icon = 'information-outline',
   tone = 'info',
+  isAnnounced = false,
   actionLabel,
   onAction,
   style,
 }) {
   const { colors } = useTheme();
+  useAnnouncement(isAnnounced && message);
 
   return (
     <View style={[styles.banner, { backgroundColor: getTintColor(colors, tone) }, style]}>

@@ -19,7 +19,7 @@ export function Chip({ label, icon, isSelected, role = 'radio', style, ...props 
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="bodyStrong" color={color} style={styles.label}>
+      <Text variant="bodyStrong" color={color} isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -30,6 +30,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   chip: {
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
     flexDirection: 'row',

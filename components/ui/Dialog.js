@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../styles/theme';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 
 /** Calls `onClose` with the chosen action's id, or with null on Cancel. */
 export function Dialog({ title, message, actions, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
 
   return (
     <Modal
@@ -20,7 +23,12 @@ export function Dialog({ title, message, actions, onClose }) {
       onRequestClose={() => onClose(null)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}
+          onAccessibilityEscape={() => onClose(null)}
+        >
           <Text role="heading" variant="section" isCentered>
             {title}
           </Text>
@@ -37,6 +45,7 @@ export function Dialog({ title, message, actions, onClose }) {
           </View>
         </View>
       </ScrollView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

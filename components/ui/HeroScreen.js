@@ -5,10 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../styles/theme';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../../styles/tokens';
+import { RADIUS, SCREEN_MARGIN, SPACING, TOOLBAR_HEIGHT } from '../../styles/tokens';
 import { ScreenFrame, useScreenContentStyle } from './ScreenFrame';
-
-const TOOLBAR_HEIGHT = 64;
 
 /**
  * A full-bleed `hero`, overlapped by a sheet of content. `heroHeight` excludes the status bar.
@@ -17,7 +15,7 @@ const TOOLBAR_HEIGHT = 64;
 export function HeroScreen({
   hero,
   heroHeight,
-  isHeroDark = false,
+  isHeroPhoto = false,
   heroCaption,
   toolbar,
   footer,
@@ -29,6 +27,8 @@ export function HeroScreen({
   const isFocused = useIsFocused();
   const contentStyle = useScreenContentStyle({ hasFooter: Boolean(footer) });
   const [isScrolled, setIsScrolled] = useState(false);
+  // A photo can be of any colour, a white lab report included.
+  const isStatusBarShaded = isHeroPhoto && !isScrolled;
 
   // The toolbar gets a background when the hero's text or the sheet reaches it.
   const scrollThreshold = heroCaption ? heroHeight / 3 : heroHeight - TOOLBAR_HEIGHT;
@@ -37,8 +37,9 @@ export function HeroScreen({
 
   return (
     <ScreenFrame footer={footer}>
-      {isFocused && isHeroDark && !isScrolled && <StatusBar style="light" />}
-      <View style={[styles.topBar, { paddingTop: top }, isScrolled && styles.scrolledTopBar]}>
+      {isFocused && isStatusBarShaded && <StatusBar style="light" />}
+      <View style={[styles.topBar, isScrolled && styles.scrolledTopBar]}>
+        <View style={[{ height: top }, isStatusBarShaded && styles.statusBarShade]} />
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </View>
       <ScrollView
@@ -77,6 +78,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.background,
   },
   topBar: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'box-none' },
+  statusBarShade: { backgroundColor: colors.scrim },
   scrolledTopBar: { backgroundColor: colors.background },
   toolbar: {
     height: TOOLBAR_HEIGHT,

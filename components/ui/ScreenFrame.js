@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../styles/theme';
 import { SCREEN_MARGIN, SPACING } from '../../styles/tokens';
@@ -8,10 +10,18 @@ import { useBottomInset } from './insets';
 export function ScreenFrame({ footer, children }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const { height: windowHeight } = useSafeAreaFrame();
+  const [height, setHeight] = useState(windowHeight);
 
   return (
     // Android draws edge to edge, so the window does not shrink for the keyboard there either.
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // A storage notice moves the screen down from the top of the window.
+      keyboardVerticalOffset={windowHeight - height}
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {children}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>

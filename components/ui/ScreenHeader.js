@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN, SPACING } from '../../styles/tokens';
+import { SCREEN_MARGIN, SPACING, TOOLBAR_HEIGHT } from '../../styles/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,7 +33,7 @@ export function ScreenHeader({ title, badge, actions, onBack, onClose }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: TOOLBAR_HEIGHT,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.sm,
     flexDirection: 'row',

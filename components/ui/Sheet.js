@@ -1,15 +1,19 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect, useEffectEvent } from 'react';
+import { createContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../styles/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../styles/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useSheetDismissal } from './useSheetDismissal';
 
 const FADE_DURATION_MS = 160;
 
@@ -26,21 +30,13 @@ export function Sheet({ title, onClose, confirmClose, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const requestClose = useSheetDismissal({ onClose, confirmClose });
+  useSheetRegistration();
+  useAnnouncement(title);
 
-  async function requestClose() {
-    if (!confirmClose || (await confirmClose())) {
-      onClose();
-    }
-  }
-
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
-
+  // The keyboard of the screen underneath would cover the sheet.
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
+    Keyboard.dismiss();
   }, []);
 
   return (
@@ -80,6 +76,7 @@ export function Sheet({ title, onClose, confirmClose, children }) {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        <DoubleTapGuard />
       </Animated.View>
     </Portal>
   );

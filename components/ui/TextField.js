@@ -1,29 +1,16 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { createStylesHook, useTheme } from '../../styles/theme';
+import { createStylesHook } from '../../styles/theme';
 import { RADIUS, SPACING } from '../../styles/tokens';
-import { IsInsideSheetContext } from './Sheet';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
+import { TextInput } from './TextInput';
 
 /** A labelled input. `error` replaces `hint` under it, and `suffix` shows a unit. */
-export function TextField({ label, hint, error, suffix, style, onFocus, onBlur, ...inputProps }) {
+export function TextField({ label, hint, error, suffix, style, ...inputProps }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // The sheet's own input moves the sheet above the keyboard.
-  const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
 
   return (
     <View style={[styles.field, style]}>
@@ -33,34 +20,26 @@ export function TextField({ label, hint, error, suffix, style, onFocus, onBlur, 
       <View
         style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
       >
-        <Input
+        <TextInput
           aria-label={label}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.primary}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
+          style={inputProps.multiline ? styles.multilineInput : styles.input}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
         {Boolean(suffix) && <Text color="secondaryText">{suffix}</Text>}
       </View>
-      {Boolean(error || hint) && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'secondaryText'}
-          style={styles.note}
-        >
-          {error || hint}
+      {Boolean(error) && <ErrorText message={error} style={styles.note} />}
+      {!error && Boolean(hint) && (
+        <Text variant="caption" color="secondaryText" style={styles.note}>
+          {hint}
         </Text>
       )}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors, typography, isRightToLeft }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   field: { gap: 6 },
   note: { paddingHorizontal: SPACING.xs },
   box: {
@@ -75,18 +54,6 @@ const useStyles = createStylesHook(({ colors, typography, isRightToLeft }) => ({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 49,
-    paddingVertical: SPACING.md,
-    color: colors.text,
-    fontFamily: typography.body.fontFamily,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    // Unlike Text, TextInput does not follow the layout direction.
-    textAlign: isRightToLeft ? 'right' : 'left',
-  },
+  input: { minHeight: 49 },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
 }));

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,15 +6,13 @@ import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../../styles/to
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `tone` is `primary` for success and `danger` for failure. */
 export function Toast({ message, tone = 'primary', actionLabel, onAction }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View

@@ -4,29 +4,28 @@ import { useRef } from 'react';
 import { useServices } from '../../../stores/AppContext';
 
 /**
- * Returns a function that opens the assistant with a scan attached. The attachment is a copy of the
- * result and the photo, so it outlasts the scan being discarded or deleted.
+ * Returns a function that opens the assistant with `scan` (`{ type, result }`), the photo at
+ * `photoUri`, or both attached. The photo is copied, so it outlasts its scan being deleted.
  */
 export function useAskAssistant() {
   const navigation = useNavigation();
-  const { photoEditor, photoFiles } = useServices();
+  const { photoEditor } = useServices();
   const isCopyingRef = useRef(false);
 
-  // The result is worth asking about even if its photo file is missing.
-  const copyPhoto = (fileName) =>
-    photoEditor.preparePhoto({ uri: photoFiles.getPhotoUri(fileName) }).then(
+  // A scan is worth asking about even if its photo file is missing.
+  const copyPhoto = (uri, edits) =>
+    photoEditor.preparePhoto({ uri }, edits).then(
       (photo) => photo.uri,
       () => null,
     );
 
-  return async function askAssistant({ type, result, imageFileName }) {
+  return async function askAssistant({ scan = null, photoUri, edits }) {
     if (isCopyingRef.current) {
       return;
     }
     isCopyingRef.current = true;
-    const photoUri = imageFileName === null ? null : await copyPhoto(imageFileName);
+    const attachment = { scan, photoUri: photoUri && (await copyPhoto(photoUri, edits)) };
     isCopyingRef.current = false;
-    const params = { attachment: { scan: { type, result }, photoUri } };
-    navigation.navigate('Main', { screen: 'Assistant', params }, { pop: true });
+    navigation.navigate('Main', { screen: 'Assistant', params: { attachment } }, { pop: true });
   };
 }

@@ -20,7 +20,8 @@ export function useDraft(attachment) {
 
   if (attachment && attachment !== appliedAttachment) {
     setAppliedAttachment(attachment);
-    updateDraft({ ...attachment, text: text || t('assistant.scanQuestion') });
+    const defaultText = attachment.scan ? t('assistant.scanQuestion') : '';
+    updateDraft({ ...attachment, text: text || defaultText });
   }
 
   useEffect(() => {

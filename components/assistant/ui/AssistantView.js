@@ -1,25 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, IconButton, Screen, ScreenHeader, Tag } from '../../ui';
+import { SPACING } from '../../../styles/tokens';
+import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
+import { QuotaTag } from '../../shared/ui/QuotaTag';
+import { Banner, IconButton, Screen, ScreenHeader, Text } from '../../ui';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { PhotoSheet } from './PhotoSheet';
 import { Welcome } from './Welcome';
-
-function QuotaTag({ isPremium, remainingMessages }) {
-  const { t } = useTranslation();
-
-  if (isPremium) {
-    return <Tag tone="premium" icon="infinity" label={t('assistant.unlimited')} />;
-  }
-  return (
-    <Tag
-      tone={remainingMessages > 0 ? 'primary' : 'warning'}
-      label={t('assistant.messagesLeft', { count: remainingMessages })}
-    />
-  );
-}
 
 export function AssistantView({
   messages,
@@ -43,7 +31,14 @@ export function AssistantView({
   const header = (
     <ScreenHeader
       title={t('tabs.assistant')}
-      badge={<QuotaTag isPremium={isPremium} remainingMessages={remainingMessages} />}
+      badge={
+        <QuotaTag
+          isPremium={isPremium}
+          remainingCount={remainingMessages}
+          remainingLabel={t('assistant.messagesLeft', { count: remainingMessages })}
+          unlimitedLabel={t('assistant.unlimited')}
+        />
+      }
       actions={
         !isEmpty && (
           <IconButton icon="trash-can-outline" label={t('assistant.clear')} onPress={onClear} />
@@ -86,7 +81,15 @@ export function AssistantView({
         )}
       </Screen>
       {isPhotoSheetOpen && (
-        <PhotoSheet onPicked={draft.attachPhoto} onClose={() => setIsPhotoSheetOpen(false)} />
+        <PhotoSourceSheet
+          title={t('assistant.addPhoto')}
+          onPicked={draft.attachPhoto}
+          onClose={() => setIsPhotoSheetOpen(false)}
+        >
+          <Text color="secondaryText" style={{ paddingHorizontal: SPACING.xs }}>
+            {t('assistant.photoPrivacy')}
+          </Text>
+        </PhotoSourceSheet>
       )}
     </>
   );

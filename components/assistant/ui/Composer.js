@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MAX_QUESTION_LENGTH } from '../../../domain/assistant/message';
-import { createStylesHook, useTheme } from '../../../styles/theme';
+import { createStylesHook } from '../../../styles/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../../../styles/tokens';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { IconButton, Text } from '../../ui';
+import { ErrorText, IconButton, TextInput } from '../../ui';
 import { AttachmentPreview } from './AttachmentPreview';
 
 const MAX_INPUT_HEIGHT = 132;
@@ -13,15 +13,15 @@ const MAX_INPUT_HEIGHT = 132;
 export function Composer({ draft, isOnline, isReplying, onAddPhoto, onSend, onStop }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { formatNumber } = useFormatters();
 
   return (
     <>
       {draft.isTooLong && (
-        <Text role="alert" variant="caption" color="danger" style={styles.error}>
-          {t('assistant.tooLong', { max: formatNumber(MAX_QUESTION_LENGTH) })}
-        </Text>
+        <ErrorText
+          message={t('assistant.tooLong', { max: formatNumber(MAX_QUESTION_LENGTH) })}
+          style={styles.error}
+        />
       )}
       <View style={styles.composer}>
         {draft.hasAttachment && (
@@ -45,10 +45,6 @@ export function Composer({ draft, isOnline, isReplying, onAddPhoto, onSend, onSt
             placeholder={t('assistant.placeholder')}
             value={draft.text}
             editable={isOnline}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
-            placeholderTextColor={colors.secondaryText}
-            selectionColor={colors.primary}
             style={styles.input}
             onChangeText={draft.setText}
           />
@@ -74,7 +70,7 @@ export function Composer({ draft, isOnline, isReplying, onAddPhoto, onSend, onSt
   );
 }
 
-const useStyles = createStylesHook(({ colors, typography, isRightToLeft }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   error: { paddingHorizontal: SPACING.lg },
   composer: {
     padding: SPACING.xs,
@@ -84,20 +80,5 @@ const useStyles = createStylesHook(({ colors, typography, isRightToLeft }) => ({
     backgroundColor: colors.surface,
   },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TARGET_SIZE,
-    maxHeight: MAX_INPUT_HEIGHT,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.md,
-    paddingEnd: SPACING.sm,
-    color: colors.text,
-    fontFamily: typography.body.fontFamily,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    // Unlike Text, TextInput does not follow the layout direction.
-    textAlign: isRightToLeft ? 'right' : 'left',
-  },
+  input: { minHeight: MIN_TARGET_SIZE, maxHeight: MAX_INPUT_HEIGHT, paddingEnd: SPACING.sm },
 }));

@@ -74,6 +74,8 @@ export function MessageList({ messages, pendingReply, failure, canRetry, onRetry
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      // Android cannot select the text of a row that it has detached and attached again.
+      removeClippedSubviews={false}
       windowSize={7}
       onEndReached={onLoadOlder}
     />

@@ -3,24 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../styles/tokens';
 import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
-import { Button, Text } from '../../ui';
+import { Button, ErrorText, Text } from '../../ui';
 
 /** Follows an unanswered question. `errorCode` is null after Stop or a restart. */
 export function RetryNotice({ errorCode, disabled, onRetry }) {
   const { t } = useTranslation();
   const getApiErrorMessage = useApiErrorMessage();
-  const hasError = errorCode !== null;
 
   return (
     <View style={styles.notice}>
-      <Text
-        role={hasError ? 'alert' : undefined}
-        variant="caption"
-        color={hasError ? 'danger' : 'secondaryText'}
-        style={styles.message}
-      >
-        {hasError ? getApiErrorMessage(errorCode) : t('assistant.unanswered')}
-      </Text>
+      {errorCode === null ? (
+        <Text variant="caption" color="secondaryText" style={styles.message}>
+          {t('assistant.unanswered')}
+        </Text>
+      ) : (
+        <ErrorText message={getApiErrorMessage(errorCode)} style={styles.message} />
+      )}
       <Button
         variant="text"
         icon="refresh"

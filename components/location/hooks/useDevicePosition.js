@@ -6,7 +6,7 @@ import { useServices } from '../../../stores/AppContext';
 /** `status` is `idle`, `locating`, `located`, `denied` or `failed`. */
 export function useDevicePosition(onLocated) {
   const navigation = useNavigation();
-  const { location } = useServices();
+  const { device, location } = useServices();
   const [status, setStatus] = useState('idle');
 
   async function locateDevice() {
@@ -19,5 +19,11 @@ export function useDevicePosition(onLocated) {
     }
   }
 
-  return { status, locateDevice };
+  // The permission may have been granted by the time that the user returns.
+  function openSettings() {
+    setStatus('idle');
+    device.openSystemSettings();
+  }
+
+  return { status, locateDevice, openSettings };
 }

@@ -15,6 +15,7 @@ export function DevicePositionButton({ status, onLocate, onOpenSettings }) {
       />
       {status === 'denied' && (
         <Banner
+          isAnnounced
           tone="warning"
           icon="map-marker-off-outline"
           message={t('location.denied')}
@@ -23,7 +24,12 @@ export function DevicePositionButton({ status, onLocate, onOpenSettings }) {
         />
       )}
       {status === 'failed' && (
-        <Banner tone="warning" icon="map-marker-alert-outline" message={t('location.failed')} />
+        <Banner
+          isAnnounced
+          tone="warning"
+          icon="map-marker-alert-outline"
+          message={t('location.failed')}
+        />
       )}
     </>
   );

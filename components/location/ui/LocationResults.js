@@ -25,6 +25,7 @@ export function LocationResults({ result, onSelect, onRetry }) {
   if (status === 'failed') {
     return (
       <Banner
+        isAnnounced
         tone="danger"
         icon="alert-circle-outline"
         message={getApiErrorMessage(errorCode)}
@@ -34,7 +35,7 @@ export function LocationResults({ result, onSelect, onRetry }) {
     );
   }
   if (locations.length === 0) {
-    return <Banner icon="map-search-outline" message={t('location.noMatches')} />;
+    return <Banner isAnnounced icon="map-search-outline" message={t('location.noMatches')} />;
   }
   return (
     <CardList>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN, SPACING } from '../../../styles/tokens';
+import { SCREEN_MARGIN, SPACING, TOOLBAR_HEIGHT } from '../../../styles/tokens';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { IconButton, ProgressBar, Text } from '../../ui';
 import { STEPS } from '../steps';
@@ -35,7 +35,7 @@ export function StepHeader({ step, onBack }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: TOOLBAR_HEIGHT,
     marginBottom: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN,
     flexDirection: 'row',

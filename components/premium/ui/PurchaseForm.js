@@ -60,6 +60,7 @@ export function PurchaseForm({
       )}
       {visibleProblem && (
         <Banner
+          isAnnounced
           tone={PROBLEM_TONES[visibleProblem]}
           message={t(`premium.problems.${visibleProblem}`)}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../stores/AppContext';
+import { useAskAssistant } from '../../assistant/hooks/useAskAssistant';
 import { useIsOnline } from '../../shared/hooks/useEnvironment';
 import { useOverlays } from '../../shared/hooks/useOverlays';
 import { useCrop } from './useCrop';
@@ -14,6 +15,7 @@ export function useCapture({ initialType, photo }) {
   const { haptics, photoFiles } = useServices();
   const { openPaywall } = useOverlays();
   const runWithinQuota = useScanQuotaGuard();
+  const askAssistant = useAskAssistant();
   const isOnline = useIsOnline();
   const cropState = useCrop(photo);
   const [type, setType] = useState(initialType);
@@ -46,6 +48,7 @@ export function useCapture({ initialType, photo }) {
     errorCode,
     onSelectType: setType,
     onAnalyse: () => runWithinQuota(() => startScan({ type, photo, edits: cropState.edits })),
+    onAskAssistant: () => askAssistant({ photoUri: photo.uri, edits: cropState.edits }),
     onCancel: cancelScan,
     onReplacePhoto: (newPhoto) => navigation.setParams({ type, photo: newPhoto }),
   };

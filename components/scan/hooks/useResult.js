@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { chooseAlternative } from '../../../domain/scan/alternatives';
-import { useAppStore } from '../../../stores/AppContext';
+import { useAppStore, useServices } from '../../../stores/AppContext';
 import { useAskAssistant } from '../../assistant/hooks/useAskAssistant';
 import { useDeleteScan } from '../../history/hooks/useDeleteScan';
 import { useOverlays } from '../../shared/hooks/useOverlays';
@@ -14,6 +14,7 @@ import { useScanAdvice } from './useScanAdvice';
 export function useResult(scan) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { photoFiles } = useServices();
   const profile = useProfile();
   const { showDialog, showToast } = useOverlays();
   const updateScan = useAppStore('scans', (state) => state.updateRecord);
@@ -60,7 +61,11 @@ export function useResult(scan) {
     onSave: saveScan,
     onDelete: handleDelete,
     onScanAgain: () => navigation.popTo('ScanPicker'),
-    onAskAssistant: () => askAssistant({ ...scan, result: advice.result }),
+    onAskAssistant: () =>
+      askAssistant({
+        scan: { type: scan.type, result: advice.result },
+        photoUri: scan.imageFileName && photoFiles.getPhotoUri(scan.imageFileName),
+      }),
     onChangeResult: (result) => updateScan(scan.id, { result }),
     onChooseAlternative: (alternative) =>
       updateScan(scan.id, chooseAlternative(scan, alternative, profile)),

@@ -12,11 +12,6 @@ export function useScanPicker() {
   const runWithinQuota = useScanQuotaGuard();
   const [selectedType, setSelectedType] = useState(null);
 
-  function openCapture(photo) {
-    setSelectedType(null);
-    navigation.navigate('Capture', { type: selectedType, photo });
-  }
-
   return {
     isOnline,
     isPremium,
@@ -24,6 +19,6 @@ export function useScanPicker() {
     selectedType,
     selectType: (type) => runWithinQuota(() => setSelectedType(type)),
     clearType: () => setSelectedType(null),
-    openCapture,
+    openCapture: (photo) => navigation.navigate('Capture', { type: selectedType, photo }),
   };
 }

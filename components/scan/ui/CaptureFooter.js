@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/tokens';
 import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
-import { Banner, Button, Text } from '../../ui';
+import { Banner, Button, Text, useAnnouncement } from '../../ui';
 import { OfflineBanner } from './OfflineBanner';
 
 const PHOTO_ERROR_KEYS = { editFailed: 'photos.pickFailed', saveFailed: 'photos.saveFailed' };
@@ -18,13 +17,6 @@ const UNUSABLE_PHOTO_CODES = [
   'subjectNotFound',
   'unsupportedImage',
 ];
-
-// The button that had the screen reader's focus is replaced when the status changes.
-function useAnnouncement(message) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
 
 export function CaptureProgress({ onCancel }) {
   const { t } = useTranslation();
@@ -51,10 +43,10 @@ function ErrorBanner({ errorCode }) {
   const getApiErrorMessage = useApiErrorMessage();
   const photoErrorKey = PHOTO_ERROR_KEYS[errorCode];
   const message = photoErrorKey ? t(photoErrorKey) : getApiErrorMessage(errorCode);
-  useAnnouncement(message);
 
   return (
     <Banner
+      isAnnounced
       tone="danger"
       icon="alert-circle-outline"
       message={message}
@@ -68,7 +60,8 @@ function CaptureNotice({ type, isOnline, isCropTooSmall, errorCode }) {
   const styles = useStyles();
 
   if (!isOnline) return <OfflineBanner />;
-  if (isCropTooSmall) return <Banner tone="warning" icon="crop" message={t('crop.tooSmall')} />;
+  if (isCropTooSmall)
+    return <Banner isAnnounced tone="warning" icon="crop" message={t('crop.tooSmall')} />;
   if (errorCode) return <ErrorBanner errorCode={errorCode} />;
   return (
     <View style={styles.hint}>

@@ -7,9 +7,10 @@ import { SPACING } from '../../../styles/tokens';
 import { Banner, Button, Chip, Row, Screen, ScreenHeader } from '../../ui';
 import { CaptureActions, CaptureProgress } from './CaptureFooter';
 import { CropStage } from './CropStage';
-import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { ScanTipSheet } from './ScanTipSheet';
 
-function ScannerChoice({ selectedType, disabled, onSelect }) {
+// A photo that is recovered after a restart was taken for a scanner or for the assistant.
+function PurposeChoice({ selectedType, disabled, onSelect, onAskAssistant }) {
   const { t } = useTranslation();
 
   return (
@@ -26,6 +27,13 @@ function ScannerChoice({ selectedType, disabled, onSelect }) {
           />
         ))}
       </Row>
+      <Button
+        variant="text"
+        icon="chat-outline"
+        label={t('result.askAssistant')}
+        disabled={disabled}
+        onPress={onAskAssistant}
+      />
     </>
   );
 }
@@ -62,6 +70,7 @@ export function CaptureView({
   errorCode,
   onSelectType,
   onAnalyse,
+  onAskAssistant,
   onCancel,
   onReplacePhoto,
   onBack,
@@ -91,7 +100,12 @@ export function CaptureView({
       }
     >
       {needsTypeChoice && (
-        <ScannerChoice selectedType={type} disabled={isPending} onSelect={onSelectType} />
+        <PurposeChoice
+          onAskAssistant={onAskAssistant}
+          selectedType={type}
+          disabled={isPending}
+          onSelect={onSelectType}
+        />
       )}
       <CropStage
         photo={photo}
@@ -102,7 +116,7 @@ export function CaptureView({
       />
       <CropTools cropState={cropState} disabled={isPending} />
       {isSourceSheetOpen && (
-        <PhotoSourceSheet
+        <ScanTipSheet
           type={type}
           onPicked={onReplacePhoto}
           onClose={() => setIsSourceSheetOpen(false)}

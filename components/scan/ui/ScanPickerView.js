@@ -3,23 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCAN_TYPES } from '../../../domain/scan/scan';
 import { SPACING } from '../../../styles/tokens';
-import { CardList, ListRow, Screen, ScreenHeader, Tag } from '../../ui';
+import { QuotaTag } from '../../shared/ui/QuotaTag';
+import { CardList, ListRow, Screen, ScreenHeader } from '../../ui';
 import { OfflineBanner } from './OfflineBanner';
 import { ScannerTile } from './ScannerTile';
-
-function QuotaTag({ isPremium, remainingScans }) {
-  const { t } = useTranslation();
-
-  if (isPremium) {
-    return <Tag tone="premium" icon="infinity" label={t('scan.unlimited')} />;
-  }
-  return (
-    <Tag
-      tone={remainingScans > 0 ? 'primary' : 'warning'}
-      label={t('scan.remaining', { count: remainingScans })}
-    />
-  );
-}
 
 export function ScanPickerView({
   isOnline,
@@ -31,7 +18,14 @@ export function ScanPickerView({
   children,
 }) {
   const { t } = useTranslation();
-  const badge = <QuotaTag isPremium={isPremium} remainingScans={remainingScans} />;
+  const badge = (
+    <QuotaTag
+      isPremium={isPremium}
+      remainingCount={remainingScans}
+      remainingLabel={t('scan.remaining', { count: remainingScans })}
+      unlimitedLabel={t('scan.unlimited')}
+    />
+  );
 
   return (
     <Screen header={<ScreenHeader title={t('tabs.scan')} badge={badge} onClose={onClose} />}>

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SCANNER_COLORS, SPACING } from '../../../styles/tokens';
-import { ScannerIllustration, Text, Touchable } from '../../ui';
+import { ScannerIllustration, Text, Touchable, useFontScale } from '../../ui';
 
 // Wide enough for two tiles a row, and for one when the text is enlarged.
 const MIN_WIDTH = 130;
 
 export function ScannerTile({ type, disabled, onPress }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <Touchable

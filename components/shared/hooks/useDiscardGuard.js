@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useOverlays } from './useOverlays';
 
@@ -17,6 +17,15 @@ export function useDiscardGuard(hasChanges) {
       navigation.dispatch(data.action);
     }
   });
+
+  // A screen that stays in the stack can be edited and finished again.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        isFinishedRef.current = false;
+      }),
+    [navigation],
+  );
 
   return function finish(action) {
     if (!isFinishedRef.current) {

@@ -5,11 +5,13 @@ import { useServices } from '../../../stores/AppContext';
 
 /**
  * Opens the camera or the library and calls `onPicked({ uri, width, height })`, which may be
- * asynchronous. `problem` is `cameraDenied`, `tooSmall`, `pickFailed` or null.
+ * asynchronous. `problem` is `cameraDenied`, `tooSmall`, `pickFailed` or null. `pendingSource`
+ * stays set while the photo is downloaded from the cloud library or processed.
  */
 export function usePhotoPicker(onPicked) {
-  const { photoFiles, photoPicker } = useServices();
+  const { device, photoFiles, photoPicker } = useServices();
   const [problem, setProblem] = useState(null);
+  const [pendingSource, setPendingSource] = useState(null);
   const isPickingRef = useRef(false);
 
   async function pickAndGetProblem(source) {
@@ -29,9 +31,18 @@ export function usePhotoPicker(onPicked) {
       return;
     }
     isPickingRef.current = true;
+    setProblem(null);
+    setPendingSource(source);
     setProblem(await pickAndGetProblem(source).catch(() => 'pickFailed'));
+    setPendingSource(null);
     isPickingRef.current = false;
   }
 
-  return { pickPhoto, problem };
+  // The permission may have been granted by the time that the user returns.
+  function openSettings() {
+    setProblem(null);
+    device.openSystemSettings();
+  }
+
+  return { pickPhoto, pendingSource, problem, openSettings };
 }

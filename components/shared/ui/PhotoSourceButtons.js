@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../../stores/AppContext';
 import { Banner, Button } from '../../ui';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
 
@@ -13,25 +12,31 @@ const PROBLEM_MESSAGE_KEYS = {
 /** The Camera and Library buttons, with the reason when a photo could not be used. */
 export function PhotoSourceButtons({ onPicked }) {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const { pickPhoto, problem } = usePhotoPicker(onPicked);
+  const { pickPhoto, pendingSource, problem, openSettings } = usePhotoPicker(onPicked);
 
   return (
     <>
       {problem && (
         <Banner
+          isAnnounced
           tone="warning"
           icon="camera-off-outline"
           message={t(PROBLEM_MESSAGE_KEYS[problem])}
           actionLabel={problem === 'cameraDenied' ? t('common.openSettings') : undefined}
-          onAction={device.openSystemSettings}
+          onAction={openSettings}
         />
       )}
-      <Button icon="camera" label={t('photos.camera')} onPress={() => pickPhoto('camera')} />
+      <Button
+        icon="camera"
+        label={t('photos.camera')}
+        isLoading={pendingSource === 'camera'}
+        onPress={() => pickPhoto('camera')}
+      />
       <Button
         variant="secondary"
         icon="image-outline"
         label={t('photos.library')}
+        isLoading={pendingSource === 'library'}
         onPress={() => pickPhoto('library')}
       />
     </>

@@ -29,6 +29,7 @@ export function StorageNotice({ children }) {
       <View style={hasNotice && [styles.notices, { paddingTop: insets.top }]}>
         {hasUnsavedChanges && (
           <Banner
+            isAnnounced
             tone="danger"
             icon="content-save-alert-outline"
             message={t('storage.writeFailed')}
@@ -38,6 +39,7 @@ export function StorageNotice({ children }) {
         )}
         {unreadableNames.length > 0 && (
           <Banner
+            isAnnounced
             tone="danger"
             icon="file-alert-outline"
             message={t('storage.unreadable', { parts })}

@@ -38,6 +38,9 @@ const HORIZON_Y = 186;
 // The lawn extends this far so that a tall container stays covered.
 const LAWN_BOTTOM_Y = 828;
 
+/** Landmarks in the scene's own units, for laying out text over it. */
+export const LAWN_SCENE = { width: SCENE_WIDTH, roofY: 104, horizonY: HORIZON_Y };
+
 const HEDGE_RADII = [15, 17, 19, 16, 18];
 const HEDGE_CIRCLES = Array.from({ length: 17 }, (_, index) => ({
   cx: index * 26 - 10,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { listSpeciesChoices } from '../../../../domain/scan/alternatives';
 import { SPACING } from '../../../../styles/tokens';
-import { Chip, Row, SectionLabel } from '../../../ui';
+import { Chip, Row, SectionLabel, useFontScale } from '../../../ui';
 import { useSpeciesTitle } from '../../hooks/useSpeciesTitle';
 
 // Two chips share a row unless the text is enlarged.
@@ -12,7 +12,7 @@ const MIN_CHIP_WIDTH = 136;
 /** The other species that a grass or weed could be. Renders nothing without any. */
 export function Alternatives({ scan, onChoose }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const getSpeciesTitle = useSpeciesTitle();
   const choices = listSpeciesChoices(scan);
 
@@ -39,5 +39,5 @@ export function Alternatives({ scan, onChoose }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  chip: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -42,7 +42,7 @@ export function ResultHeading({ scan, hasDate }) {
       </Row>
       <Row style={styles.line}>
         {Boolean(scientificName) && (
-          <Text color="secondaryText" style={[styles.text, styles.scientificName]}>
+          <Text variant="bodyItalic" color="secondaryText" style={styles.text}>
             {scientificName}
           </Text>
         )}
@@ -63,6 +63,5 @@ export function ResultHeading({ scan, hasDate }) {
 const styles = StyleSheet.create({
   line: { justifyContent: 'space-between', rowGap: SPACING.xs },
   text: { flexShrink: 1 },
-  scientificName: { fontStyle: 'italic' },
   tags: { marginTop: SPACING.sm, gap: 6 },
 });

@@ -59,7 +59,7 @@ export function ResultView({
 
   return (
     <HeroScreen
-      isHeroDark
+      isHeroPhoto
       hero={<ScanPhoto scan={scan} illustrationWidth={108} style={styles.hero} />}
       heroHeight={windowHeight * (type === 'soil' ? SOIL_HERO_HEIGHT_RATIO : HERO_HEIGHT_RATIO)}
       toolbar={toolbar}

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SCANNER_COLORS, SPACING } from '../../../styles/tokens';
-import { PhotoSourceButtons } from '../../shared/ui/PhotoSourceButtons';
-import { Icon, ScannerIllustration, Sheet, Text } from '../../ui';
+import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
+import { Icon, ScannerIllustration, Text } from '../../ui';
 
 /** Says what to photograph for this scanner, and offers the camera and the library. */
-export function PhotoSourceSheet({ type, onPicked, onClose }) {
+export function ScanTipSheet({ type, onPicked, onClose }) {
   const { t } = useTranslation();
 
   return (
-    <Sheet title={t(`scan.types.${type}`)} onClose={onClose}>
+    <PhotoSourceSheet title={t(`scan.types.${type}`)} onPicked={onPicked} onClose={onClose}>
       <View style={[styles.tip, { backgroundColor: SCANNER_COLORS[type] }]}>
         <ScannerIllustration type={type} width={84} />
         <Text variant="bodyStrong" color="onDark" style={styles.text}>
@@ -23,8 +23,7 @@ export function PhotoSourceSheet({ type, onPicked, onClose }) {
           {t('scan.privacy')}
         </Text>
       </View>
-      <PhotoSourceButtons onPicked={onPicked} />
-    </Sheet>
+    </PhotoSourceSheet>
   );
 }
 

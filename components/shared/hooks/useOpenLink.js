@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useOverlays } from './useOverlays';
 
 export function useOpenLink() {
   const { t } = useTranslation();
