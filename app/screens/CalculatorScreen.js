@@ -6,16 +6,9 @@ import { ApplicationDetails } from '../../components/calculator/ui/ApplicationDe
 import { BagFields } from '../../components/calculator/ui/BagFields';
 import { Screen, ScreenHeader, SectionHeader } from '../../components/ui';
 
-/** A task passes `nitrogenGramsPerM2`; a soil result passes `target`, for any nutrient. */
-function getTarget({ target = null, nitrogenGramsPerM2 } = {}) {
-  return nitrogenGramsPerM2 ? { nutrient: 'n', gramsPerM2: nitrogenGramsPerM2 } : target;
-}
-
 export function CalculatorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { application, missingNutrient, areaM2, ...fields } = useCalculator(
-    getTarget(route.params),
-  );
+  const { application, missingNutrient, areaM2, ...fields } = useCalculator(route.params?.target);
 
   return (
     <Screen

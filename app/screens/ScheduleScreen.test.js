@@ -164,7 +164,7 @@ describe('the task sheet', () => {
 
     expect(app.navigation.getCurrentRoute()).toMatchObject({
       name: 'Calculator',
-      params: { nitrogenGramsPerM2: 4.9 },
+      params: { target: { nutrient: 'n', gramsPerM2: 4.9 } },
     });
   });
 
@@ -291,6 +291,14 @@ describe('regeneration', () => {
     await updateProfile(app, { grassType: 'bermuda' });
 
     expect(screen.getByText(/the plan is out of date/)).toBeOnTheScreen();
+  });
+
+  it('is not needed for sprays to disappear once weedkillers are avoided', async () => {
+    const app = await renderSchedule();
+
+    await updateProfile(app, { avoidHerbicides: true });
+
+    expect(screen.queryByText('Spot-treat weeds')).toBeNull();
   });
 
   it('replaces sprays with hand weeding once weedkillers are avoided', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderApp } from '../../test/renderApp';
 
-const ROUTE = ['Calculator', { nitrogenGramsPerM2: 4 }];
+const ROUTE = ['Calculator', { target: { nutrient: 'n', gramsPerM2: 4 } }];
 const STORED_BAG = { n: 20, p: 0, k: 0, massGrams: 10000, isSlowRelease: true };
 
 function fillFields(textsByLabel) {

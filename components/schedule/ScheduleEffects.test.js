@@ -43,6 +43,12 @@ describe('permission', () => {
     ]);
   });
 
+  it('is offered on Home', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
+  });
+
   it('is requested when a reminder is set on a task', async () => {
     const app = await renderWithNotifier({}, { tasks: { tasks: [{ ...TASK, reminder: false }] } });
     await press(app, /^Edge paths/);
@@ -121,6 +127,14 @@ describe('reminders', () => {
     act(() => app.stores.preferences.getState().setRemindersEnabled(false));
 
     expect(await listScheduled(app)).toEqual([]);
+  });
+
+  it('are cancelled for a preventer once weedkillers are avoided', async () => {
+    const app = await renderWithNotifier({ isPermissionGranted: true });
+
+    act(() => app.stores.profile.getState().updateProfile({ avoidHerbicides: true }));
+
+    expect((await listScheduled(app)).map(({ id }) => id)).not.toContain('springPreEmergent');
   });
 
   it('report a failure to schedule', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { getTaskTarget } from '../../domain/fertilizer/application';
 import { useAppStore } from '../../stores/AppContext';
 import { useHerbicideDetector } from '../shared/hooks/useHerbicideDetector';
 import { Sheet } from '../ui';
@@ -31,9 +32,9 @@ export function TaskSheet({ occurrence, onSaved, onClose }) {
     if (reminder) reminderToggle.setEnabled(true);
   }
 
-  function openCalculator() {
-    navigation.navigate('Calculator', { nitrogenGramsPerM2: task.nitrogenGramsPerM2 ?? undefined });
-  }
+  const target = getTaskTarget(task);
+  const hasCalculator = target !== null || task.treatment === 'nitrogen';
+  const openCalculator = () => navigation.navigate('Calculator', { target });
 
   if (isEditing) return <TaskFormSheet task={task} onSaved={onSaved} onClose={onClose} />;
 
@@ -47,7 +48,7 @@ export function TaskSheet({ occurrence, onSaved, onClose }) {
         }
         hasReminder={task.reminder && reminderToggle.isEnabled}
         onChangeReminder={changeReminder}
-        onOpenCalculator={closeAfter(openCalculator)}
+        onOpenCalculator={hasCalculator ? closeAfter(openCalculator) : undefined}
         onToggle={closeAfter(() => toggleCompletion(occurrence))}
         onEdit={() => setIsEditing(true)}
         onDelete={closeAfter(() => deleteTask(task))}

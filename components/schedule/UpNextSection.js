@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOccurrence } from '../../domain/schedule/occurrences';
-import { useAppStore } from '../../stores/AppContext';
 import { useTodayKey } from '../shared/hooks/useEnvironment';
 import { CardList, ListRow, SectionHeader } from '../ui';
+import { useActiveTasks } from './hooks/useActiveTasks';
 import { useUpcomingTasks } from './hooks/useUpcomingTasks';
 import { TaskList } from './TaskList';
 import { TaskSheet } from './TaskSheet';
@@ -17,9 +17,9 @@ const REORDER_DELAY_MS = 900;
 export function UpNextSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tasks = useAppStore('tasks', (state) => state.tasks);
+  const tasks = useActiveTasks();
   const todayKey = useTodayKey();
-  const upcomingOccurrences = useUpcomingTasks(TASK_COUNT);
+  const upcomingOccurrences = useUpcomingTasks().slice(0, TASK_COUNT);
   const [pinnedOccurrences, setPinnedOccurrences] = useState(null);
   const [openTaskId, setOpenTaskId] = useState(null);
 

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildRuleTask } from '../../test/buildRuleTask';
 import { buildTask } from '../../test/buildTask';
 import { advanceTime, press, renderApp } from '../../test/renderApp';
+import { renderWithWeather } from '../../test/renderWithWeather';
 
 const TASKS = [
   buildTask({ title: 'December', month: 12 }),
@@ -23,6 +25,32 @@ describe('UpNextSection', () => {
     await renderHome();
 
     expect(listTitles()).toEqual(['December', 'January', 'February']);
+  });
+
+  it.each([
+    ['growing', { minC: 12, maxC: 22 }, 'Water in dry spells'],
+    ['dormant', { minC: 1, maxC: 7 }, 'Let the lawn rest'],
+  ])(
+    'lists only the routine of a lawn that the forecast shows as %s',
+    async (_state, everyDay, title) => {
+      const tasks = ['restLawn', 'waterIfDry'].map((ruleId) => buildRuleTask(ruleId, { month: 4 }));
+
+      await renderWithWeather({ weather: { everyDay }, data: { tasks: { tasks } } });
+
+      expect(listTitles()).toEqual([title]);
+    },
+  );
+
+  it('opens the calculator with the dose of a potash task', async () => {
+    const amendment = { productId: 'potassium', gramsPerM2: 4.9 };
+    const app = await renderHome([buildTask({ title: 'Potash', month: 12, amendment })]);
+    await press(app, /^Potash/);
+
+    await press(app, 'Work out the fertilizer');
+
+    expect(app.navigation.getCurrentRoute().params).toEqual({
+      target: { nutrient: 'k', gramsPerM2: 4.9 },
+    });
   });
 
   it('keeps a completed task in its row at first', async () => {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../stores/AppContext';
+import { useReminderToggle } from '../schedule/hooks/useReminderToggle';
 import { useOverlays } from '../shared/hooks/useOverlays';
 import { Banner, Button } from '../ui';
 import { useScanProposals } from './hooks/useScanProposals';
@@ -12,6 +13,7 @@ export function AddToScheduleButton({ scan }) {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const { tasks, addTasks, removeTasks } = useAppStore('tasks');
+  const { needsPermission, requestPermission } = useReminderToggle();
   const [isOpen, setIsOpen] = useState(false);
 
   const scanTasks = tasks.filter((task) => task.scanId === scan.id);
@@ -26,6 +28,7 @@ export function AddToScheduleButton({ scan }) {
     addTasks(selectedTasks);
     setIsOpen(false);
     showToast({ message: t('treatments.added', { count: selectedTasks.length }) });
+    if (needsPermission) requestPermission();
   }
 
   if (proposals.length === 0) {

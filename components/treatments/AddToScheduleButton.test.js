@@ -1,13 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildScan } from '../../test/buildScan';
 import { buildTask } from '../../test/buildTask';
-import { press, renderApp } from '../../test/renderApp';
+import { advanceTime, press, renderApp } from '../../test/renderApp';
 import { AddToScheduleButton } from './AddToScheduleButton';
 
 function renderButton(scan, { profile, tasks = [] } = {}) {
   const data = { profile, tasks: { tasks } };
-  return renderApp({ data, children: <AddToScheduleButton scan={scan} /> });
+  return renderApp({
+    data,
+    route: ['Main', { screen: 'Schedule' }],
+    children: <AddToScheduleButton scan={scan} />,
+  });
 }
 
 function listScanTasks(app) {
@@ -34,10 +38,37 @@ it('adds dated tasks and a follow-up scan for a weed', async () => {
   await acceptAll(app);
 
   expect(listScanTasks(app)).toMatchObject([
-    { title: 'Remove by hand: Dandelion', dueDate: '2027-04-17', advisesHerbicide: false },
-    { title: 'Spot-treat what is left: Dandelion', advisesHerbicide: true },
-    { title: 'Scan the patch again: Dandelion', dueDate: '2027-05-08' },
+    { scanStep: { kind: 'removeWeed' }, dueDate: '2027-04-17', advisesHerbicide: false },
+    { scanStep: { kind: 'sprayWeed' }, advisesHerbicide: true },
+    { scanStep: { kind: 'followUp' }, dueDate: '2027-05-08' },
   ]);
+});
+
+it('words a task from its step', async () => {
+  const app = await renderButton(buildScan('weed'));
+
+  await acceptAll(app);
+
+  expect(screen.getByRole('checkbox', { name: 'Remove by hand: Dandelion' })).toBeOnTheScreen();
+});
+
+it('shows an added dose in the current units', async () => {
+  const app = await renderButton(buildLimeScan(5.9));
+  await acceptAll(app);
+
+  act(() => app.stores.profile.getState().updateProfile({ unitSystem: 'imperial' }));
+  await advanceTime(0);
+
+  expect(screen.getByText('17 April · 111 lb')).toBeOnTheScreen();
+});
+
+it('requests the notification permission for the reminders that it adds', async () => {
+  const app = await renderButton(buildScan('weed'));
+
+  await acceptAll(app);
+  await advanceTime(0);
+
+  expect(app.services.notifier.remindersById.has('weed-scan:removeWeed')).toBe(true);
 });
 
 it('warns about herbicides before a spray is added', async () => {
@@ -95,7 +126,7 @@ it('puts the urgent actions and the treatment of an issue in the notes', async (
   await acceptAll(app);
 
   expect(listScanTasks(app)[0]).toMatchObject({
-    title: 'Treat: Drought stress',
+    scanStep: { name: 'Drought stress' },
     category: 'watering',
     notes: 'Water the dry patch within two days.\nWater deeply in the early morning.',
   });
@@ -113,9 +144,7 @@ it('replaces the unfinished tasks of a corrected soil test', async () => {
 
   await acceptAll(app, 'Update schedule');
 
-  expect(listScanTasks(app)).toMatchObject([
-    { title: 'Apply: Garden lime', notes: expect.stringMatching(/^50 kg for your lawn/) },
-  ]);
+  expect(listScanTasks(app)).toMatchObject([{ amendment: { productId: 'lime', gramsPerM2: 210 } }]);
 });
 
 it('does not offer a completed application again', async () => {

@@ -5,5 +5,5 @@ import { ConflictBanners } from './ui/ConflictBanners';
 /** Warns of the conflicts between a saved or draft `task` and the rest of the schedule. */
 export function ConflictNotice({ task }) {
   const context = usePlanContext();
-  return <ConflictBanners task={task} conflicts={findTaskConflicts({ task, ...context })} />;
+  return <ConflictBanners conflicts={findTaskConflicts({ task, ...context })} />;
 }

@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { listPendingOccurrences } from '../../domain/schedule/occurrences';
 import { findBestDay } from '../../domain/today/bestDay';
-import { useTodayKey } from '../shared/hooks/useEnvironment';
-import { useProfile } from '../shared/hooks/useProfile';
+import { usePlanContext } from '../treatments/hooks/usePlanContext';
 import { Banner } from '../ui';
 import { useDayName } from './hooks/useDayName';
 import { useForecast } from './hooks/useForecast';
 
-/** A task's best day this week, and why not today. Renders nothing without fresh data. */
-export function BestDayNote({ task }) {
+/** An occurrence's best day this week, and why not today. Renders nothing without fresh data. */
+export function BestDayNote({ occurrence }) {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const planContext = usePlanContext();
   const { freshForecast } = useForecast();
   const getDayName = useDayName();
-  const [occurrence] = listPendingOccurrences(task, useTodayKey());
-  const bestDay = occurrence && findBestDay(occurrence, profile, freshForecast);
+  const bestDay = findBestDay(occurrence, planContext, freshForecast);
   if (!bestDay) return null;
   const { dayKey, isToday, todayObstacle } = bestDay;
+
+  if (todayObstacle === 'germinated') {
+    return <Banner icon="thermometer" tone="warning" message={t('soilWindows.statuses.closed')} />;
+  }
 
   return (
     <Banner

@@ -1,3 +1,4 @@
+import { NUTRIENT_PRODUCT_IDS } from '../soil/amendments';
 import { ELEMENT_FRACTION, NUTRIENTS } from '../soil/nutrients';
 import { getDoseLimits, LIGHT_NITROGEN_GRAMS_PER_M2 } from './limits';
 
@@ -10,6 +11,13 @@ const ELEMENTAL_LABEL_COUNTRIES = ['AU', 'DK', 'FI', 'IE', 'NO', 'NZ', 'SE', 'ZA
 export function getDefaultTarget(bag) {
   const nutrient = NUTRIENTS.find((candidate) => bag[candidate] > 0);
   return { nutrient, gramsPerM2: LIGHT_NITROGEN_GRAMS_PER_M2 };
+}
+
+/** Returns the `{ nutrient, gramsPerM2 }` that `task` applies, or null if it states no such dose. */
+export function getTaskTarget({ nitrogenGramsPerM2, amendment }) {
+  if (nitrogenGramsPerM2) return { nutrient: 'n', gramsPerM2: nitrogenGramsPerM2 };
+  const nutrient = NUTRIENTS.find((key) => NUTRIENT_PRODUCT_IDS[key] === amendment?.productId);
+  return nutrient && amendment.gramsPerM2 ? { nutrient, gramsPerM2: amendment.gramsPerM2 } : null;
 }
 
 function getOxidePercents({ n, p, k }, countryCode) {

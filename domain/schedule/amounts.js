@@ -1,9 +1,7 @@
 import { getMowHeightMm } from '../catalog';
-import { getNitrogenLimits } from '../fertilizer/limits';
+import { getNitrogenLimits, MAX_QUICK_RELEASE_GRAMS_PER_M2 } from '../fertilizer/limits';
 import { getTypicalGrowth, isHeatStressed, resolveLawn } from './growth';
 
-// Sand leaches a full dose, so it gets Florida's limit for quick-release nitrogen.
-const MAX_SAND_NITROGEN_GRAMS_PER_M2 = 3.4;
 const WEEKLY_MOWING_GROWTH = 0.2;
 
 export const COMPOST_DEPTH_MM = 6;
@@ -63,7 +61,8 @@ export function getNitrogenGramsPerM2(profile, ruleId, feedRuleIds) {
   const fullDose = Math.min(
     (min + max) / 2 / totalShare,
     getNitrogenLimits(profile).singleGramsPerM2,
-    profile.soilType === 'sand' ? MAX_SAND_NITROGEN_GRAMS_PER_M2 : Infinity,
+    // Sand leaches a full dose.
+    profile.soilType === 'sand' ? MAX_QUICK_RELEASE_GRAMS_PER_M2 : Infinity,
   );
   return Math.round(fullDose * getFeedShare(profile, ruleId) * 10) / 10;
 }

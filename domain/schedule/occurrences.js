@@ -6,7 +6,7 @@ import { TASK_CATEGORIES } from './task';
 
 // Past this delay the season of a missed yearly task is over, so it is no longer suggested.
 const OVERDUE_GRACE_DAYS = 14;
-const UPCOMING_STATUSES = ['overdue', 'due', 'upcoming'];
+const PENDING_STATUSES = ['overdue', 'due', 'upcoming'];
 
 /**
  * A task in one year. `missed` is an ended window that does not count as overdue.
@@ -49,17 +49,21 @@ export function getOccurrence(task, year, today) {
   return { task, year: task.year ?? year, ...dueWindow, status };
 }
 
+export function isPending({ status }) {
+  return PENDING_STATUSES.includes(status);
+}
+
 /** Occurrences of `task` that are still to do, from last year to next year, earliest first. */
 export function listPendingOccurrences(task, today) {
   const year = parseDayKey(today).getFullYear();
   const years = task.year === null ? [year - 1, year, year + 1] : [task.year];
   return years
     .map((occurrenceYear) => getOccurrence(task, occurrenceYear, today))
-    .filter(({ status }) => UPCOMING_STATUSES.includes(status));
+    .filter(isPending);
 }
 
 function getSortKey({ status, startDay, endDay }) {
-  return `${UPCOMING_STATUSES.indexOf(status)} ${status === 'upcoming' ? startDay : ''} ${endDay}`;
+  return `${PENDING_STATUSES.indexOf(status)} ${status === 'upcoming' ? startDay : ''} ${endDay}`;
 }
 
 function compareStrings(first, second) {
@@ -67,21 +71,21 @@ function compareStrings(first, second) {
 }
 
 /**
- * The next `count` occurrences to do: overdue, then open by deadline, then later ones. A rule that
+ * The occurrences to do: overdue, then open by deadline, then later ones. A rule that
  * repeats, such as mowing, is listed once.
  *
  * @param {string} today Day key.
  * @returns {Occurrence[]}
  */
-export function listUpcomingTasks(tasks, today, count = Infinity) {
+export function listUpcomingTasks(tasks, today) {
   const getSeriesId = ({ task }) => task.ruleId ?? task.id;
   const occurrences = tasks
     .flatMap((task) => listPendingOccurrences(task, today))
     .sort((first, second) => compareStrings(getSortKey(first), getSortKey(second)));
   const seriesIds = occurrences.map(getSeriesId);
-  return occurrences
-    .filter((occurrence, index) => seriesIds.indexOf(getSeriesId(occurrence)) === index)
-    .slice(0, count);
+  return occurrences.filter(
+    (occurrence, index) => seriesIds.indexOf(getSeriesId(occurrence)) === index,
+  );
 }
 
 /**

@@ -75,7 +75,9 @@ describe('listUpcomingTasks', () => {
   it('reaches into January from December', () => {
     const tasks = [12, 1, 2, 6].map((month) => buildTask({ month }));
 
-    const startDays = listUpcomingTasks(tasks, '2026-12-20', 3).map(({ startDay }) => startDay);
+    const startDays = listUpcomingTasks(tasks, '2026-12-20')
+      .slice(0, 3)
+      .map(({ startDay }) => startDay);
 
     expect(startDays).toEqual(['2026-12-01', '2027-01-01', '2027-02-01']);
   });

@@ -26,12 +26,24 @@ export function isUnknownWarmZoneGrass({ grassType, climateZone }) {
   return !findGrass(grassType) && WARM_ZONES.includes(climateZone);
 }
 
+export function canUseHerbicide(profile) {
+  return !profile.avoidHerbicides && !isUnknownWarmZoneGrass(profile);
+}
+
+export function canSpray(profile) {
+  return canUseHerbicide(profile) && resolveLawn(profile).grass.herbicides.tolerated.length > 0;
+}
+
+/** Spring nitrogen yellows centipede and leads to its decline. */
+export function isCentipedeSpring({ grassType }, northernMonth) {
+  return grassType === 'centipede' && [MAR, APR, MAY].includes(northernMonth);
+}
+
 function isRowApplicable({ ruleId, month }, profile) {
   const { grass } = resolveLawn(profile);
   const { treatment } = RULES[ruleId];
   if (isUnknownWarmZoneGrass(profile) && ['nitrogen', 'seeding'].includes(treatment)) return false;
-  // Spring nitrogen yellows centipede and leads to its decline.
-  if (treatment === 'nitrogen' && grass.id === 'centipede') return ![MAR, APR, MAY].includes(month);
+  if (treatment === 'nitrogen') return !isCentipedeSpring(profile, month);
   if (ruleId === 'lowCut') return LOW_CUT_GRASS_IDS.includes(grass.id);
   if (ruleId === 'topdress') return TOPDRESSED_SOIL_TYPES.includes(profile.soilType);
   if (ruleId === 'dethatch') {
@@ -42,12 +54,8 @@ function isRowApplicable({ ruleId, month }, profile) {
 
 function replaceHerbicide(row, profile) {
   const { advisesHerbicide, treatment } = RULES[row.ruleId];
-  const hasSafeSpray = resolveLawn(profile).grass.herbicides.tolerated.length > 0;
-  const isExcluded =
-    profile.avoidHerbicides ||
-    isUnknownWarmZoneGrass(profile) ||
-    (treatment === 'postEmergent' && !hasSafeSpray);
-  return advisesHerbicide && isExcluded
+  const isAllowed = treatment === 'postEmergent' ? canSpray(profile) : canUseHerbicide(profile);
+  return advisesHerbicide && !isAllowed
     ? { ...row, ruleId: HERBICIDE_FREE_RULE_IDS[row.ruleId] }
     : row;
 }

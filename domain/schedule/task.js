@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { toDayKey } from '../dates';
+
 export const TASK_CATEGORIES = [
   'mowing',
   'watering',
@@ -15,11 +17,23 @@ export const FULL_MONTH_WINDOW = { firstDay: 1, lastDay: 31 };
 
 const dayOfMonthSchema = z.int().min(1).max(31);
 
+// `gramsPerM2` is null for an amendment that the soil report prescribes in its own words.
+const amendmentSchema = z.object({ productId: z.string(), gramsPerM2: z.number().nullable() });
+
+// `name` is the scan's own word for the weed, problem or product; a catalog `weedId` replaces it.
+const scanStepSchema = z.object({
+  kind: z.string(),
+  name: z.string(),
+  weedId: z.string().nullable(),
+  application: z.object({ number: z.int(), count: z.int() }).nullable(),
+});
+
 export const taskSchema = z.object({
   id: z.string(),
   source: z.enum(['standard', 'custom', 'personalized', 'scan']),
-  // A standard task has a `ruleId` in place of text, so that it follows the language and units.
+  // A `ruleId` or `scanStep` stands in for text, so that the task follows the language and units.
   ruleId: z.string().nullable(),
+  scanStep: scanStepSchema.nullable().default(null),
   title: z.string(),
   notes: z.string(),
   reason: z.string(),
@@ -33,6 +47,7 @@ export const taskSchema = z.object({
   treatment: z.enum(['nitrogen', 'preEmergent', 'postEmergent', 'seeding']).nullable(),
   nitrogenGramsPerM2: z.number().nullable(),
   seedGramsPerM2: z.number().nullable(),
+  amendment: amendmentSchema.nullable().default(null),
   mowing: z.object({ minMm: z.number(), maxMm: z.number(), isWeekly: z.boolean() }).nullable(),
   advisesHerbicide: z.boolean(),
   scanId: z.string().nullable(),
@@ -45,6 +60,10 @@ export const taskSchema = z.object({
 
 export function hasFullMonthWindow({ window: { firstDay, lastDay } }) {
   return firstDay === FULL_MONTH_WINDOW.firstDay && lastDay === FULL_MONTH_WINDOW.lastDay;
+}
+
+export function getCompletionDay({ completedAt }) {
+  return toDayKey(new Date(completedAt));
 }
 
 export function isHerbicideTreatment(treatment) {
@@ -74,6 +93,7 @@ function getMonthAndYear({ source, month, year, dueDate, createdAt }) {
 export function createTask(fields) {
   return {
     ruleId: null,
+    scanStep: null,
     title: '',
     notes: '',
     reason: '',
@@ -82,6 +102,7 @@ export function createTask(fields) {
     treatment: null,
     nitrogenGramsPerM2: null,
     seedGramsPerM2: null,
+    amendment: null,
     mowing: null,
     advisesHerbicide: isHerbicideTreatment(fields.treatment),
     scanId: null,

@@ -47,6 +47,7 @@ function getTreatmentChanges(task, { category, treatment }) {
   return {
     nitrogenGramsPerM2: null,
     seedGramsPerM2: null,
+    amendment: null,
     advisesHerbicide: isHerbicideTreatment(treatment),
   };
 }
@@ -58,13 +59,16 @@ function getTimingChanges(task, { month, dueDate }, now) {
 
 /** A standard task becomes custom and keeps its id, so that regeneration does not add it again. */
 export function applyTaskForm(task, values, now) {
+  // A herbicide that the owner adds is their own choice, which `avoidHerbicides` must not hide.
+  const addsHerbicide = !task.advisesHerbicide && isHerbicideTreatment(values.treatment);
   const editedTask = createTask({
     ...task,
     ...values,
     ...getTreatmentChanges(task, values),
     ...getTimingChanges(task, values, now),
-    source: task.source === 'standard' ? 'custom' : task.source,
+    source: task.source === 'standard' || addsHerbicide ? 'custom' : task.source,
     ruleId: null,
+    scanStep: null,
     mowing: null,
   });
   // An earlier year's completion would otherwise count for a task that now occurs once.

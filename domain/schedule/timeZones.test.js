@@ -21,7 +21,10 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s', (timeZone) =
   it('the next 3 tasks on 31 December reach into January', () => {
     const tasks = [12, 1, 1, 2].map((month) => buildTask({ month }));
 
-    const occurrences = listUpcomingTasks(tasks, toDayKey(new Date(2026, 11, 31, 23, 59)), 3);
+    const occurrences = listUpcomingTasks(tasks, toDayKey(new Date(2026, 11, 31, 23, 59))).slice(
+      0,
+      3,
+    );
 
     expect(occurrences.map(({ year }) => year)).toEqual([2026, 2027, 2027]);
   });

@@ -52,7 +52,7 @@ function splitIntoApplications({ productId, nutrient = null, totalGramsPerM2, ma
  * Calculates what the soil needs, split into safe applications.
  *
  * `soilTest` is `{ ph, n, p, k, grassType, soilType }`, any of them null, and optionally
- * `phMethod`, `nutrientDetails`, `climateZone` and `amendments` (those printed on the report,
+ * `phMethod`, `nutrientDetails`, `climateZone`, `hemisphere` and `amendments` (those printed on the report,
  * which are left out of the result). Masses are of the product for lime and sulfur, and of N, P₂O₅
  * or K₂O where `nutrient` is set.
  */

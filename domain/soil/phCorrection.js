@@ -35,9 +35,10 @@ function calculateLime({ waterPh, idealPh }, texture) {
   };
 }
 
-function calculateSulfur({ waterPh, idealPh }, texture, { grassType, climateZone }) {
+function calculateSulfur({ waterPh, idealPh }, texture, { grassType, climateZone, hemisphere }) {
   const grass = findGrass(grassType);
-  const isCutShort = grass && getMowHeightMm(grass, climateZone).max < FULL_SULFUR_MIN_HEIGHT_MM;
+  const isCutShort =
+    grass && getMowHeightMm(grass, climateZone, hemisphere).max < FULL_SULFUR_MIN_HEIGHT_MM;
   const maxGramsPerM2 = isCutShort ? MAX_SULFUR_GRAMS_PER_M2 / 2 : MAX_SULFUR_GRAMS_PER_M2;
   const requiredGramsPerM2 = (waterPh - idealPh.max) * SULFUR_GRAMS_PER_M2_PER_PH[texture];
   const annualGramsPerM2 = maxGramsPerM2 * MAX_SULFUR_APPLICATIONS_PER_YEAR;
@@ -49,13 +50,11 @@ function calculateSulfur({ waterPh, idealPh }, texture, { grassType, climateZone
 }
 
 /** Returns the lime or sulfur requirement, or null when the pH is absent or needs no change. */
-export function calculatePhCorrection({ ph, phMethod, grassType, soilType, climateZone }) {
-  const assessment = assessPh({ ph, phMethod, grassType });
+export function calculatePhCorrection(soilTest) {
+  const assessment = assessPh(soilTest);
   // Sand needs the least, and an overdose is harder to undo than a shortfall.
-  const texture = soilType in LIME_TABLE ? soilType : 'sand';
+  const texture = soilTest.soilType in LIME_TABLE ? soilTest.soilType : 'sand';
   if (assessment?.status === 'tooAcidic') return calculateLime(assessment, texture);
-  if (assessment?.status === 'tooAlkaline') {
-    return calculateSulfur(assessment, texture, { grassType, climateZone });
-  }
+  if (assessment?.status === 'tooAlkaline') return calculateSulfur(assessment, texture, soilTest);
   return null;
 }

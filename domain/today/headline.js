@@ -1,11 +1,12 @@
 import { addDaysToDayKey } from '../dates';
 import { isRoutineTask } from '../schedule/rules';
+import { hasConflict } from '../treatments/conflicts';
 import { getDay } from '../weather/days';
 import { hasFrost } from '../weather/warnings';
 import { findBestDay } from './bestDay';
 
-// The activity with the shortest season comes first.
-const ACTIVITY_PRIORITY = ['preEmergent', 'seeding', 'spraying', 'fertilizing', 'mowing'];
+// The treatment with the shortest season comes first.
+const TREATMENT_PRIORITY = ['preEmergent', 'seeding', 'spraying', 'fertilizing'];
 
 function isFrostImminent({ freshForecast, wateringAdvice }) {
   if (freshForecast === null || wateringAdvice?.kind === 'dormant') return false;
@@ -13,10 +14,29 @@ function isFrostImminent({ freshForecast, wateringAdvice }) {
   return hasFrost(getDay(freshForecast, isMorning ? todayKey : addDaysToDayKey(todayKey, 1)));
 }
 
-function findActivityForToday(dueTasks) {
-  return ACTIVITY_PRIORITY.find((activity) =>
-    dueTasks.some(({ bestDay }) => bestDay?.isToday && bestDay.activity === activity),
-  );
+function listCandidates(occurrences, planContext, freshForecast) {
+  return occurrences
+    .map((occurrence) => ({
+      ...occurrence,
+      bestDay: findBestDay(occurrence, planContext, freshForecast),
+    }))
+    .filter(({ status, bestDay }) => status !== 'upcoming' || bestDay?.isToday)
+    .filter(({ task }) => !hasConflict(task, planContext))
+    .filter(({ bestDay }) => bestDay?.todayObstacle !== 'germinated');
+}
+
+/** Mowing comes last, since it suits most days and would otherwise hide every other task. */
+function chooseWorkForToday(candidates) {
+  const findGoodDay = (activity) =>
+    candidates.find(({ bestDay }) => bestDay?.isToday && bestDay.activity === activity);
+
+  const activity = TREATMENT_PRIORITY.find(findGoodDay);
+  if (activity) return { kind: 'goodDay', activity };
+  const candidate =
+    findGoodDay('correctingPh') ??
+    candidates.find(({ task, status, bestDay }) => task.dueDate && status === 'due' && !bestDay);
+  if (candidate) return { kind: 'task', task: candidate.task };
+  return findGoodDay('mowing') ? { kind: 'goodDay', activity: 'mowing' } : null;
 }
 
 /**
@@ -24,28 +44,24 @@ function findActivityForToday(dueTasks) {
  * `task` for `task`. The other kinds are `water`, `frostToday`, `frostTonight`, `weatherDelay`,
  * `dormant`, `routine` and `nothingDue`.
  *
- * `occurrences` are the schedule's upcoming tasks, most urgent first.
+ * `occurrences` are the schedule's upcoming tasks, most urgent first; `planContext` is
+ * `{ tasks, profile, today }`.
  */
-export function chooseHeadline({ profile, freshForecast, wateringAdvice, occurrences }) {
+export function chooseHeadline({ occurrences, planContext, freshForecast, wateringAdvice }) {
   const adviceKind = wateringAdvice?.kind;
-  const dueTasks = occurrences
-    .filter(({ status }) => status !== 'upcoming')
-    .map((occurrence) => ({
-      task: occurrence.task,
-      bestDay: findBestDay(occurrence, profile, freshForecast),
-    }));
   const isFrostDue = isFrostImminent({ freshForecast, wateringAdvice });
-
   if (isFrostDue && freshForecast.isMorning) return { kind: 'frostToday' };
   if (adviceKind === 'waterToday') return { kind: 'water' };
-  const activity = adviceKind === 'dormant' ? undefined : findActivityForToday(dueTasks);
-  if (activity) return { kind: 'goodDay', activity };
+
+  const candidates = listCandidates(occurrences, planContext, freshForecast);
+  const workForToday = chooseWorkForToday(candidates);
+  if (workForToday) return workForToday;
   if (isFrostDue) return { kind: 'frostTonight' };
   if (adviceKind === 'waterTomorrow') return { kind: 'water' };
 
-  const dueTask = dueTasks.find(({ task, bestDay }) => bestDay === null && !isRoutineTask(task));
-  if (dueTask) return { kind: 'task', task: dueTask.task };
+  const candidate = candidates.find(({ task, bestDay }) => !bestDay && !isRoutineTask(task));
+  if (candidate) return { kind: 'task', task: candidate.task };
   if (adviceKind === 'dormant') return { kind: 'dormant' };
-  if (dueTasks.some(({ bestDay }) => bestDay !== null)) return { kind: 'weatherDelay' };
-  return { kind: dueTasks.length > 0 ? 'routine' : 'nothingDue' };
+  if (candidates.some(({ bestDay }) => bestDay !== null)) return { kind: 'weatherDelay' };
+  return { kind: candidates.length > 0 ? 'routine' : 'nothingDue' };
 }

@@ -1,22 +1,21 @@
+import { buildRuleTask } from '../../test/buildRuleTask';
+import { buildTask } from '../../test/buildTask';
+import { buildForecast, buildForecastOn, FORECAST_TODAY } from '../../test/buildWeather';
 import { buildProfile } from '../../test/factories';
-import { buildForecast } from '../../test/buildWeather';
-import { RULES } from '../schedule/rules';
-import { createTask } from '../schedule/task';
+import { listUpcomingTasks } from '../schedule/occurrences';
 import { chooseHeadline } from './headline';
 
 const MORNING = new Date('2026-06-11T06:00:00Z');
+const COLD_DAY = { minC: 2, maxC: 12 };
 
-function buildOccurrence(ruleId, status) {
-  const task = createTask({ id: ruleId, source: 'standard', month: 6, ruleId, ...RULES[ruleId] });
-  return { task, status, startDay: '2026-06-01' };
-}
-
-function getHeadline({ ruleIds = [], status = 'due', adviceKind, forecast = buildForecast() }) {
+function getHeadline({ ruleIds = [], otherTasks = [], adviceKind, forecast = buildForecast() }) {
+  const tasks = [...ruleIds.map((ruleId) => buildRuleTask(ruleId)), ...otherTasks];
+  const today = forecast?.todayKey ?? FORECAST_TODAY;
   return chooseHeadline({
-    profile: buildProfile({ grassType: 'tallFescue' }),
+    occurrences: listUpcomingTasks(tasks, today),
+    planContext: { tasks, profile: buildProfile({ grassType: 'tallFescue' }), today },
     freshForecast: forecast,
     wateringAdvice: adviceKind ? { kind: adviceKind } : null,
-    occurrences: ruleIds.map((ruleId) => buildOccurrence(ruleId, status)),
   });
 }
 
@@ -59,9 +58,44 @@ describe('chooseHeadline', () => {
   });
 
   it('suggests no mowing or frost care for a dormant lawn', () => {
-    const forecast = buildForecast({ byOffset: { 1: { minC: -2 } } });
+    const forecast = buildForecast({ everyDay: COLD_DAY, byOffset: { 1: { minC: -2 } } });
 
     expect(getHeadline({ ruleIds: ['mow'], adviceKind: 'dormant', forecast }).kind).toBe('dormant');
+  });
+
+  it('advises a preventer while the lawn is still dormant', () => {
+    const forecast = buildForecastOn('2026-03-10', {
+      everyDay: { ...COLD_DAY, soilTemperatureC: 11 },
+    });
+    const otherTasks = [buildRuleTask('springPreEmergent', { month: 3 })];
+
+    expect(getHeadline({ otherTasks, adviceKind: 'dormant', forecast }).activity).toBe(
+      'preEmergent',
+    );
+  });
+
+  it('does not wait for a preventer day once crabgrass has germinated', () => {
+    const forecast = buildForecastOn('2026-03-10', { everyDay: { soilTemperatureC: 18 } });
+    const otherTasks = [buildRuleTask('springPreEmergent', { month: 3 })];
+
+    expect(getHeadline({ otherTasks, forecast }).kind).toBe('nothingDue');
+  });
+
+  it('does not name a task that has a conflict', () => {
+    expect(getHeadline({ ruleIds: ['overseed', 'sprayWeeds'] }).kind).toBe('nothingDue');
+  });
+
+  it('puts a task dated today before mowing', () => {
+    const task = buildTask({ dueDate: FORECAST_TODAY });
+
+    expect(getHeadline({ ruleIds: ['mow'], otherTasks: [task] })).toEqual({ kind: 'task', task });
+  });
+
+  it('names a liming task instead of calling it a feed', () => {
+    const amendment = { productId: 'lime', gramsPerM2: 200 };
+    const task = buildTask({ category: 'fertilizing', month: 6, amendment });
+
+    expect(getHeadline({ otherTasks: [task] })).toEqual({ kind: 'task', task });
   });
 
   it('falls back to the routine when only habits are due', () => {
@@ -69,6 +103,8 @@ describe('chooseHeadline', () => {
   });
 
   it('ignores tasks that are not due yet', () => {
-    expect(getHeadline({ ruleIds: ['mow'], status: 'upcoming' }).kind).toBe('nothingDue');
+    expect(getHeadline({ otherTasks: [buildRuleTask('mow', { month: 7 })] }).kind).toBe(
+      'nothingDue',
+    );
   });
 });

@@ -37,10 +37,19 @@ function createColdCheck(minHighC) {
   return createDayCheck('maxC', (day) => day.maxC < minHighC);
 }
 
-function createSoilCheck(getMinC) {
+function createSoilCheck(isBlocked) {
   return ({ forecast, dayKey, season }) => {
     const soil = getSoilTemperature(forecast, dayKey);
-    return soil && soil.temperatureC < getMinC(season);
+    return soil && isBlocked(soil.temperatureC, season);
+  };
+}
+
+/** Blocked if any check is blocked, otherwise null if any lacks a value. */
+function combineChecks(...checks) {
+  return (context) => {
+    const results = checks.map((check) => check(context));
+    if (results.includes(true)) return true;
+    return results.includes(null) ? null : false;
   };
 }
 
@@ -58,7 +67,7 @@ const CHECKS = {
     rain: createRainCheck(WET_GRASS_RAIN_MM, 1),
     frost: checkFrost,
     heat: checkHeatStress,
-    cold: createColdCheck(MIN_MOWING_HIGH_C),
+    cold: combineChecks(createColdCheck(MIN_MOWING_HIGH_C), isTooColdToGrow),
   },
   spraying: {
     rain: createRainCheck(WASH_OFF_RAIN_MM, 2),
@@ -72,7 +81,7 @@ const CHECKS = {
     wind: createWindCheck(SPRAY_WIND_KMH),
     frost: checkFrost,
     heat: checkHeatStress,
-    coldSoil: createSoilCheck(() => CRABGRASS_SOIL_RANGE_C.min),
+    coldSoil: createSoilCheck((soilC) => soilC < CRABGRASS_SOIL_RANGE_C.min),
   },
   fertilizing: {
     rain: createRainCheck(HEAVY_RAIN_MM, 2),
@@ -81,12 +90,22 @@ const CHECKS = {
     heat: checkHeatStress,
     cold: isTooColdToGrow,
   },
+  // Lime and sulfur act on the soil, so the grass need not be growing.
+  correctingPh: {
+    rain: createRainCheck(HEAVY_RAIN_MM, 2),
+    wind: createWindCheck(SPREADER_WIND_KMH),
+    frost: checkFrost,
+    heat: checkHeat,
+  },
   seeding: {
     rain: createRainCheck(HEAVY_RAIN_MM, 2),
     wind: createWindCheck(SPREADER_WIND_KMH),
     frost: createDayCheck('minC', hasFrost, 2),
-    heat: checkHeatStress,
-    coldSoil: createSoilCheck((season) => SEEDING_SOIL_RANGES_C[season].min),
+    heat: combineChecks(
+      checkHeatStress,
+      createSoilCheck((soilC, season) => soilC >= SEEDING_SOIL_RANGES_C[season].max),
+    ),
+    coldSoil: createSoilCheck((soilC, season) => soilC < SEEDING_SOIL_RANGES_C[season].min),
   },
 };
 

@@ -1,6 +1,19 @@
-import { addDaysToDayKey, parseDayKey } from '../dates';
+import { addDaysToDayKey } from '../dates';
 import { resolveLawn } from '../schedule/growth';
-import { APR, AUG, FEB, JUL, JUN, MAR, MAY, OCT, SEP, shiftMonth } from '../schedule/months';
+import {
+  APR,
+  AUG,
+  FEB,
+  getMonthOfDay,
+  JUL,
+  JUN,
+  MAR,
+  MAY,
+  OCT,
+  SEP,
+  shiftMonth,
+} from '../schedule/months';
+import { canUseHerbicide, isUnknownWarmZoneGrass } from '../schedule/substitutions';
 import { calculateMean, calculateMeanAirC, listDaysBefore } from '../weather/days';
 
 const MEAN_DAY_COUNT = 5;
@@ -34,13 +47,21 @@ function getSeedingMonths(season, climateZone) {
   return climateZone === 'cold' ? COLD_ZONE_SEEDING_MONTHS : COOL_SEEDING_MONTHS;
 }
 
+export function isCrabgrassSeason({ climateZone, hemisphere }, dayKey) {
+  const month = shiftMonth(getMonthOfDay(dayKey), hemisphere);
+  return !['maritime', 'tropical'].includes(climateZone) && CRABGRASS_MONTHS.includes(month);
+}
+
+export function hasCrabgrassGerminated(soil) {
+  return soil !== null && soil.temperatureC >= CRABGRASS_SOIL_RANGE_C.max;
+}
+
 function listWindowsInSeason(profile, dayKey) {
   const { grass, climateZone } = resolveLawn(profile);
-  if (climateZone === 'tropical') return [];
-  const month = shiftMonth(parseDayKey(dayKey).getMonth() + 1, profile.hemisphere);
-  const usesPreEmergent = !profile.avoidHerbicides && climateZone !== 'maritime';
+  if (climateZone === 'tropical' || isUnknownWarmZoneGrass(profile)) return [];
+  const month = shiftMonth(getMonthOfDay(dayKey), profile.hemisphere);
   const windows = [];
-  if (usesPreEmergent && CRABGRASS_MONTHS.includes(month)) {
+  if (canUseHerbicide(profile) && isCrabgrassSeason(profile, dayKey)) {
     windows.push({ kind: 'crabgrass', rangeC: CRABGRASS_SOIL_RANGE_C });
   }
   if (grass.isSoldAsSeed && getSeedingMonths(grass.season, climateZone).includes(month)) {
@@ -55,14 +76,13 @@ function isInRange(soil, { min, max }) {
 
 function getWindowStatus({ kind, rangeC }, soil, forecast) {
   if (isInRange(soil, rangeC)) return { status: 'open' };
-  const isTooCold = soil.temperatureC < rangeC.min;
   // Crabgrass that has germinated is out of reach, so a cooler forecast is not an opening.
-  if (kind === 'crabgrass' && !isTooCold) return { status: 'closed' };
+  if (kind === 'crabgrass' && hasCrabgrassGerminated(soil)) return { status: 'closed' };
   const openingDay = forecast.days.find((day) =>
     isInRange(getSoilTemperature(forecast, day.date), rangeC),
   );
   if (openingDay) return { status: 'opening', dayKey: openingDay.date };
-  return isTooCold
+  return soil.temperatureC < rangeC.min
     ? { status: 'tooCold', thresholdC: rangeC.min }
     : { status: 'tooWarm', thresholdC: rangeC.max };
 }

@@ -63,6 +63,10 @@ describe('the crabgrass window', () => {
     ['in autumn', { todayKey: '2026-10-02' }],
     ['without weedkillers', { profile: { avoidHerbicides: true } }],
     ['in a maritime climate', { profile: { climateZone: 'maritime' } }],
+    [
+      'for an unknown grass in a warm zone',
+      { profile: { grassType: null, climateZone: 'subtropical' } },
+    ],
     ['in the tropics', { profile: { climateZone: 'tropical' } }],
   ])('is absent %s', (_, options) => {
     expect(findWindow('crabgrass', { soilC: 11, ...options })).toBeUndefined();

@@ -1,9 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { parseDayKey, toDayKey } from '../dates';
+import { parseDayKey } from '../dates';
 import { getNitrogenLimits } from '../fertilizer/limits';
 import { isDormant } from '../schedule/growth';
 import { getDueWindow, listPendingOccurrences } from '../schedule/occurrences';
+import { getCompletionDay } from '../schedule/task';
 
 // Feeds this close count as one month's nitrogen, also across the end of a month.
 const FEED_INTERVAL_DAYS = 21;
@@ -13,13 +14,13 @@ const SEEDING_INTERVAL_DAYS = {
 };
 const ROUNDING_TOLERANCE_GRAMS_PER_M2 = 0.05;
 
-function createApplication(task, year) {
-  const isCompletedInYear = task.completedAt && (task.year ?? task.completedYear) === year;
-  const completedDay = isCompletedInYear && toDayKey(new Date(task.completedAt));
-  const { startDay, endDay } = completedDay
-    ? { startDay: completedDay, endDay: completedDay }
-    : getDueWindow(task, year);
+function createApplication(task, { startDay, endDay = startDay }) {
   return { task, start: parseDayKey(startDay), end: parseDayKey(endDay) };
+}
+
+function getApplicationWindow(task, year) {
+  const isCompletedInYear = task.completedAt && (task.year ?? task.completedYear) === year;
+  return isCompletedInYear ? { startDay: getCompletionDay(task) } : getDueWindow(task, year);
 }
 
 function listOtherApplications(task, tasks, year) {
@@ -27,7 +28,9 @@ function listOtherApplications(task, tasks, year) {
     .filter((other) => other.treatment !== null && other.id !== task.id)
     .flatMap((other) => {
       const years = other.year === null ? [year - 1, year, year + 1] : [other.year];
-      return years.map((applicationYear) => createApplication(other, applicationYear));
+      return years.map((applicationYear) =>
+        createApplication(other, getApplicationWindow(other, applicationYear)),
+      );
     });
 }
 
@@ -49,6 +52,7 @@ function findNitrogenConflicts(feed, others, profile) {
   const { singleGramsPerM2, annualGramsPerM2 } = getNitrogenLimits(profile);
   const otherFeeds = others.filter(({ task }) => task.treatment === 'nitrogen');
   const seasonYear = getSeasonYear(feed, profile.hemisphere);
+  const month = feed.start.getMonth() + 1;
 
   function checkTotal(type, limitGramsPerM2, isCounted) {
     // A feed without an amount counts as a full dose.
@@ -61,7 +65,7 @@ function findNitrogenConflicts(feed, others, profile) {
   }
 
   return [
-    ...(isDormant(profile, feed.task.month) ? [{ type: 'dormantNitrogen' }] : []),
+    ...(isDormant(profile, month) ? [{ type: 'dormantNitrogen', month }] : []),
     ...checkTotal('monthlyNitrogen', singleGramsPerM2, (other) => isInSameFeedMonth(feed, other)),
     ...checkTotal(
       'annualNitrogen',
@@ -90,21 +94,49 @@ function findSeedingConflicts(application, others) {
   return other ? [{ type: 'seedingNearHerbicide', otherTask: other.task }] : [];
 }
 
-/**
- * Checks the next occurrence of `task`, saved or draft, against the other `tasks` of any source.
- *
- * Returns a list of `{ type: 'dormantNitrogen' }`,
- * `{ type: 'monthlyNitrogen' | 'annualNitrogen', totalGramsPerM2, limitGramsPerM2 }` and
- * `{ type: 'seedingNearHerbicide', otherTask }`. `today` is a day key.
- */
-export function findTaskConflicts({ task, tasks, profile, today }) {
-  if (task.treatment === null) return [];
-  const [occurrence] = listPendingOccurrences(task, today);
-  if (!occurrence) return [];
+// Two soil tests that advise one product describe one shortage, whatever their dates.
+function findAmendmentConflicts({ amendment, scanId }, tasks) {
+  if (amendment === null || amendment.productId === 'other') return [];
+  const otherTask = tasks.find(
+    (other) =>
+      other.amendment?.productId === amendment.productId &&
+      other.scanId !== scanId &&
+      other.completedAt === null,
+  );
+  return otherTask ? [{ type: 'duplicateAmendment', otherTask }] : [];
+}
 
-  const application = createApplication(task, occurrence.year);
-  const others = listOtherApplications(task, tasks, occurrence.year);
+function findTreatmentConflicts(occurrence, { tasks, profile, today }) {
+  const { task, status, year } = occurrence;
+  if (task.treatment === null) return [];
+  // Overdue work can no longer happen in its window.
+  const application = createApplication(
+    task,
+    status === 'overdue' ? { startDay: today } : occurrence,
+  );
+  const others = listOtherApplications(task, tasks, year);
   return task.treatment === 'nitrogen'
     ? findNitrogenConflicts(application, others, profile)
     : findSeedingConflicts(application, others);
+}
+
+/**
+ * Checks the next occurrence of `task`, saved or draft, against the other `tasks` of any source.
+ *
+ * Returns a list of `{ type: 'dormantNitrogen', month }`,
+ * `{ type: 'monthlyNitrogen' | 'annualNitrogen', totalGramsPerM2, limitGramsPerM2 }` and
+ * `{ type: 'seedingNearHerbicide' | 'duplicateAmendment', otherTask }`. `today` is a day key.
+ */
+export function findTaskConflicts({ task, tasks, profile, today }) {
+  if (task.treatment === null && task.amendment === null) return [];
+  const [occurrence] = listPendingOccurrences(task, today);
+  if (!occurrence) return [];
+  return [
+    ...findTreatmentConflicts(occurrence, { tasks, profile, today }),
+    ...findAmendmentConflicts(task, tasks),
+  ];
+}
+
+export function hasConflict(task, { tasks, profile, today }) {
+  return findTaskConflicts({ task, tasks, profile, today }).length > 0;
 }

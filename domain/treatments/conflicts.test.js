@@ -151,3 +151,37 @@ describe('standard plans', () => {
     expect(conflictingTasks).toEqual([]);
   });
 });
+
+describe('an overdue feed', () => {
+  it('is checked for today, when the lawn is dormant', () => {
+    expect(findConflicts(buildFeed('2026-10-10', 2), [])).toEqual([
+      { type: 'dormantNitrogen', month: 1 },
+    ]);
+  });
+});
+
+describe('amendments', () => {
+  function buildLiming(scanId, dueDate, fields) {
+    const amendment = { productId: 'lime', gramsPerM2: 200 };
+    return buildTreatment(null, dueDate, { source: 'scan', scanId, amendment, ...fields });
+  }
+  const LIMING = buildLiming('first', '2027-04-10');
+
+  it('conflict when two soil tests plan one product', () => {
+    expect(listConflictTypes(LIMING, [buildLiming('second', '2027-10-10')])).toEqual([
+      'duplicateAmendment',
+    ]);
+  });
+
+  it('do not conflict with their own later application', () => {
+    expect(findConflicts(LIMING, [buildLiming('first', '2027-10-10')])).toEqual([]);
+  });
+
+  it('do not conflict with a completed application', () => {
+    const completedAt = '2026-04-10T12:00:00.000Z';
+
+    expect(findConflicts(LIMING, [buildLiming('second', '2026-04-10', { completedAt })])).toEqual(
+      [],
+    );
+  });
+});

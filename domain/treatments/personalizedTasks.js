@@ -1,5 +1,6 @@
 import { toDayKey } from '../dates';
 import { filterSavedScans } from '../scan/scan';
+import { isExcludedHerbicideTask } from '../schedule/herbicideTasks';
 import { createTask, getNextYearOfMonth, isHerbicideTreatment } from '../schedule/task';
 
 export const MAX_PLAN_NOTES_LENGTH = 2000;
@@ -42,12 +43,12 @@ function createPersonalizedTask(planTask, detectHerbicide, now) {
 
 /**
  * Turns the tasks of a /plan response into proposals, earliest first, without those that `tasks`
- * already holds and without herbicide treatments for a profile that avoids them.
+ * already holds and without herbicide advice for a profile that avoids them.
  */
 export function createPersonalizedTasks({ planTasks, tasks, profile, detectHerbicide, now }) {
   return planTasks
-    .filter(({ treatment }) => !(profile.avoidHerbicides && isHerbicideTreatment(treatment)))
     .map((planTask) => createPersonalizedTask(planTask, detectHerbicide, now))
+    .filter((proposal) => !isExcludedHerbicideTask(proposal, profile))
     .filter(
       (proposal, index, proposals) =>
         ![...tasks, ...proposals.slice(0, index)].some((task) => isDuplicate(proposal, task)),

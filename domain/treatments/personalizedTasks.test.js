@@ -55,11 +55,14 @@ describe('createPersonalizedTasks', () => {
     expect(createProposals([buildPlanTask(), buildPlanTask()])).toHaveLength(1);
   });
 
-  it('leaves out herbicide treatments for an owner who avoids them', () => {
-    const planTasks = [buildPlanTask({ treatment: 'postEmergent' })];
+  it.each([{ treatment: 'postEmergent' }, { notes: 'Or use Dicamba.' }])(
+    'leaves out %o for an owner who avoids herbicides',
+    (fields) => {
+      const planTasks = [buildPlanTask(fields)];
 
-    expect(createProposals(planTasks, { avoidHerbicides: true })).toEqual([]);
-  });
+      expect(createProposals(planTasks, { avoidHerbicides: true })).toEqual([]);
+    },
+  );
 
   it('marks a proposal whose notes name a herbicide', () => {
     const [task] = createProposals([buildPlanTask({ notes: 'Or use Dicamba.' })]);

@@ -2,10 +2,12 @@ import { addMonths } from 'date-fns/addMonths';
 
 import { addDaysToDayKey, parseDayKey, toDayKey } from '../dates';
 import { LIGHT_NITROGEN_GRAMS_PER_M2 } from '../fertilizer/limits';
-import { resolveLawn } from '../schedule/growth';
-import { isUnknownWarmZoneGrass } from '../schedule/substitutions';
+import { getMonthOfDay } from '../schedule/months';
+import { canSpray } from '../schedule/substitutions';
+import { getCompletionDay } from '../schedule/task';
 import { calculateAmendments, PH_PRODUCT_IDS } from '../soil/amendments';
-import { findDueDate, getMonthOfDay, isGrowthMonth } from './timing';
+import { getScanTaskId } from './scanTasks';
+import { findDueDate, isGrowthMonth } from './timing';
 
 /**
  * One dated action that follows from a scan.
@@ -38,8 +40,15 @@ const ISSUE_ACTIONS = {
 };
 const DEFAULT_ISSUE_ACTION = { season: 'any', fields: { category: 'other' } };
 
+/** A completed step keeps its day, so that the later steps stay spaced from it. */
 function planStep(step, context, earliestDay = addDaysToDayKey(context.today, LEAD_DAYS)) {
-  return { ...step, fields: { ...step.fields, dueDate: findDueDate(step, earliestDay, context) } };
+  const completedTask = context.completedTasks.find(
+    (task) => task.id === getScanTaskId(task.scanId, step.key),
+  );
+  const dueDate = completedTask
+    ? getCompletionDay(completedTask)
+    : findDueDate(step, earliestDay > context.today ? earliestDay : context.today, context);
+  return { ...step, fields: { ...step.fields, dueDate } };
 }
 
 function planFollowUp(treatmentDay, context) {
@@ -48,14 +57,12 @@ function planFollowUp(treatmentDay, context) {
 }
 
 function isSprayAdvisable({ weedClass, lifeCycle }, { profile, today }) {
-  const hasSafeSpray =
-    !isUnknownWarmZoneGrass(profile) && resolveLawn(profile).grass.herbicides.tolerated.length > 0;
   // No selective spray removes a perennial grass from a lawn.
   const isPerennialGrass = weedClass === 'grassy' && lifeCycle === 'perennial';
   // An annual has died by the time that the next spraying season opens.
   const isOutOfSeason =
     ANNUAL_LIFE_CYCLES.includes(lifeCycle) && !isGrowthMonth(profile, getMonthOfDay(today));
-  return !profile.avoidHerbicides && hasSafeSpray && !isPerennialGrass && !isOutOfSeason;
+  return canSpray(profile) && !isPerennialGrass && !isOutOfSeason;
 }
 
 function planWeedSteps({ result }, context) {
@@ -81,30 +88,38 @@ function planHealthSteps({ result }, context) {
   return [...steps, planFollowUp(firstTreatmentDay, context)];
 }
 
-// A printed amendment has no calculated dose, so `nutrient` and `applicationGramsPerM2` are absent.
-function getAmendmentAction({ productId, nutrient, applicationGramsPerM2: gramsPerM2 = null }) {
-  const fields = { category: 'fertilizing' };
+// A printed amendment has no calculated dose, so `applicationGramsPerM2` is absent.
+function getAmendmentAction({ productId, applicationGramsPerM2: gramsPerM2 = null }) {
+  const fields = { category: 'fertilizing', amendment: { productId, gramsPerM2 } };
   if (productId === 'nitrogen') {
     return {
       season: 'feed',
       fields: { ...fields, treatment: 'nitrogen', nitrogenGramsPerM2: gramsPerM2 },
     };
   }
-  if (PH_PRODUCT_IDS.includes(productId)) return { season: 'mild', fields };
-  const nutrientDose = nutrient ? { nutrient, gramsPerM2 } : null;
-  return { season: 'growth', fields: { ...fields, nutrientDose } };
+  return { season: PH_PRODUCT_IDS.includes(productId) ? 'mild' : 'growth', fields };
+}
+
+function findLastApplicationDay(productId, tasks) {
+  return tasks
+    .filter((task) => task.amendment?.productId === productId && task.completedAt !== null)
+    .map(getCompletionDay)
+    .sort()
+    .at(-1);
 }
 
 function planApplications(amendment, context) {
   const { productId, applicationCount, intervalMonths } = amendment;
   const action = getAmendmentAction(amendment);
   const steps = [];
-  let earliestDay;
+  let previousDay = findLastApplicationDay(productId, context.tasks);
   for (let applicationNumber = 1; applicationNumber <= applicationCount; applicationNumber += 1) {
     const key = `${productId}-${applicationNumber}`;
     const step = { ...action, key, kind: 'applyAmendment', amendment, applicationNumber };
+    const earliestDay =
+      previousDay && toDayKey(addMonths(parseDayKey(previousDay), intervalMonths));
     steps.push(planStep(step, context, earliestDay));
-    earliestDay = toDayKey(addMonths(parseDayKey(steps.at(-1).fields.dueDate), intervalMonths));
+    previousDay = steps.at(-1).fields.dueDate;
   }
   return steps;
 }
@@ -137,7 +152,9 @@ const STEP_PLANNERS = {
  */
 export function planScanSteps({ scan, tasks, profile, today }) {
   const otherTasks = tasks.filter((task) => task.scanId !== scan.id);
-  return STEP_PLANNERS[scan.type](scan, { tasks: otherTasks, profile, today }).sort(
+  const completedTasks = tasks.filter((task) => task.scanId === scan.id && task.completedAt);
+  const context = { tasks: otherTasks, completedTasks, profile, today };
+  return STEP_PLANNERS[scan.type](scan, context).sort(
     (first, second) => parseDayKey(first.fields.dueDate) - parseDayKey(second.fields.dueDate),
   );
 }

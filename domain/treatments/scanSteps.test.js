@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
+import { buildTask } from '../../test/buildTask';
 import { GRASSES } from '../catalog';
 import { addDaysToDayKey } from '../dates';
 import { CLIMATE_ZONES, HEMISPHERES } from '../profile';
 import { isDormant } from '../schedule/growth';
+import { getMonthOfDay } from '../schedule/months';
 import { generateStandardTasks } from '../schedule/standardTasks';
 import { planScanSteps } from './scanSteps';
-import { getMonthOfDay } from './timing';
 
 const LAWN = {
   grassType: 'tallFescue',
@@ -17,10 +18,20 @@ const LAWN = {
 const DANDELION = { weedClass: 'broadleaf', lifeCycle: 'perennial' };
 const EMPTY_SOIL = { ph: null, n: null, p: null, k: null, amendments: [] };
 
-function planSteps(type, result, { today = '2027-05-10', ...profileFields } = {}) {
+function planSteps(type, result, { today = '2027-05-10', tasks = [], ...profileFields } = {}) {
   const profile = { ...LAWN, ...profileFields };
   const scan = { id: 'scan-1', type, result };
-  return planScanSteps({ scan, tasks: generateStandardTasks(profile), profile, today });
+  return planScanSteps({
+    scan,
+    tasks: [...generateStandardTasks(profile), ...tasks],
+    profile,
+    today,
+  });
+}
+
+function buildCompletedLiming(scanId, completedAt) {
+  const amendment = { productId: 'lime', gramsPerM2: 183 };
+  return buildTask({ id: `${scanId}:lime-1`, source: 'scan', scanId, amendment, completedAt });
 }
 
 function getDueDates(steps) {
@@ -92,6 +103,22 @@ describe('a soil test', () => {
     expect(getDueDates(steps)).toEqual({ 'lime-1': '2027-10-06', 'lime-2': '2028-04-06' });
   });
 
+  it('spaces the second application from the day on which the first was completed', () => {
+    const tasks = [buildCompletedLiming('scan-1', new Date(2027, 3, 12, 12).toISOString())];
+
+    const steps = planSteps('soil', { ...EMPTY_SOIL, ph: 5.5 }, { tasks, today: '2027-09-20' });
+
+    expect(getDueDates(steps)['lime-2']).toBe('2027-10-12');
+  });
+
+  it("waits six months after an earlier test's lime", () => {
+    const tasks = [buildCompletedLiming('scan-0', new Date(2027, 3, 12, 12).toISOString())];
+
+    const steps = planSteps('soil', { ...EMPTY_SOIL, ph: 5.9 }, { tasks, today: '2027-04-20' });
+
+    expect(getDueDates(steps)).toEqual({ 'lime-1': '2027-10-12' });
+  });
+
   it('follows the southern seasons', () => {
     const steps = planSteps('soil', { ...EMPTY_SOIL, ph: 5.9 }, { hemisphere: 'south' });
 
@@ -107,7 +134,7 @@ describe('a soil test', () => {
   it('gives a potash task its dose for the calculator', () => {
     const [step] = planSteps('soil', { ...EMPTY_SOIL, k: 'medium' });
 
-    expect(step.fields.nutrientDose).toEqual({ nutrient: 'k', gramsPerM2: 4.9 });
+    expect(step.fields.amendment).toEqual({ productId: 'potassium', gramsPerM2: 4.9 });
   });
 
   it('schedules the printed recommendation in place of the calculated one', () => {

@@ -1,9 +1,21 @@
-import { addDaysToDayKey, parseDayKey } from '../dates';
+import { addDaysToDayKey } from '../dates';
 import { getGrowthPhase, resolveLawn } from '../schedule/growth';
-import { APR, DEC, FEB, JAN, MAR, MAY, NOV, OCT, SEP, shiftMonth } from '../schedule/months';
-import { isUnknownWarmZoneGrass } from '../schedule/substitutions';
+import {
+  APR,
+  DEC,
+  FEB,
+  getMonthOfDay,
+  JAN,
+  MAR,
+  MAY,
+  NOV,
+  OCT,
+  SEP,
+  shiftMonth,
+} from '../schedule/months';
+import { isCentipedeSpring, isUnknownWarmZoneGrass } from '../schedule/substitutions';
 import { createTask } from '../schedule/task';
-import { findTaskConflicts } from './conflicts';
+import { hasConflict } from './conflicts';
 
 const WEEKS_PER_YEAR = 53;
 const ACTIVE_GROWTH_PHASES = ['strong', 'steady'];
@@ -29,9 +41,8 @@ export function isGrowthMonth(profile, month) {
 }
 
 function isFeedMonth(profile, month) {
-  const isSpring = [MAR, APR, MAY].includes(shiftMonth(month, profile.hemisphere));
-  // Spring nitrogen yellows centipede and leads to its decline.
-  return isGrowthMonth(profile, month) && !(profile.grassType === 'centipede' && isSpring);
+  const northernMonth = shiftMonth(month, profile.hemisphere);
+  return isGrowthMonth(profile, month) && !isCentipedeSpring(profile, northernMonth);
 }
 
 const SEASON_PREDICATES = {
@@ -40,10 +51,6 @@ const SEASON_PREDICATES = {
   growth: isGrowthMonth,
   feed: isFeedMonth,
 };
-
-export function getMonthOfDay(dayKey) {
-  return parseDayKey(dayKey).getMonth() + 1;
-}
 
 /**
  * Returns the first day from `earliestDay`, in weekly steps, that is in the step's `season` and
@@ -56,7 +63,7 @@ export function findDueDate(step, earliestDay, { tasks, profile, today }) {
 
   function isFreeOfConflicts(dueDate) {
     const task = createTask({ ...step.fields, id: step.key, source: 'scan', dueDate });
-    return findTaskConflicts({ task, tasks, profile, today }).length === 0;
+    return !hasConflict(task, { tasks, profile, today });
   }
 
   return daysInSeason.find(isFreeOfConflicts) ?? daysInSeason[0];

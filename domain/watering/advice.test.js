@@ -36,6 +36,10 @@ describe('a dry lawn', () => {
     expect(getAdvice()).toMatchObject({ kind: 'waterTomorrow', level: 'deep', amountMm: 25 });
   });
 
+  it('is not held back by a log dated weeks ahead by a wrong clock', () => {
+    expect(getAdvice({ logs: [buildLog('deep', 30)] }).kind).toBe('waterTomorrow');
+  });
+
   it('is advised to water today before 10:00', () => {
     expect(getAdvice({ now: new Date('2026-06-11T06:00:00Z') }).kind).toBe('waterToday');
   });

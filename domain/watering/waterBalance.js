@@ -1,4 +1,4 @@
-import { parseDayKey } from '../dates';
+import { addDaysToDayKey, parseDayKey } from '../dates';
 import { resolveLawn } from '../schedule/growth';
 import { calculateSum, getDay, listDaysBefore } from '../weather/days';
 import { calculateEffectiveRainMm } from './effectiveRain';
@@ -19,7 +19,11 @@ function listBalanceDays(profile, forecast, logs) {
   const { season } = resolveLawn(profile).grass;
   const { todayKey, isMorning } = forecast;
   const pastDays = listDaysBefore(forecast, todayKey, BALANCE_DAY_COUNT);
-  const recentLogs = listLogsSince(logs, parseDayKey(pastDays[0].date));
+  // The phone's date can be a day ahead of the lawn's. A later log means that the clock was wrong.
+  const endIso = parseDayKey(addDaysToDayKey(todayKey, 2)).toISOString();
+  const recentLogs = listLogsSince(logs, parseDayKey(pastDays[0].date)).filter(
+    (log) => log.loggedAt < endIso,
+  );
   return [
     ...pastDays.map((day) => ({
       useMm: calculateWaterUseMm(day, season, profile.lat),

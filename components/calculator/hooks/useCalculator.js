@@ -19,7 +19,7 @@ function createForm(bag, unitSystem, formatValue) {
   };
 }
 
-/** `requestedTarget` is `{ nutrient, gramsPerM2 }`, or null for a light dose. */
+/** `requestedTarget` is `{ nutrient, gramsPerM2 }`, or absent for a light dose. */
 export function useCalculator(requestedTarget) {
   const profile = useProfile();
   const { formatInputValue } = useFormatters();

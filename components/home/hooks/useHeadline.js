@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { chooseHeadline } from '../../../domain/today/headline';
 import { useTaskText } from '../../schedule/hooks/useTaskText';
 import { useUpcomingTasks } from '../../schedule/hooks/useUpcomingTasks';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { usePlanContext } from '../../treatments/hooks/usePlanContext';
 import { useAdviceText } from '../../watering/hooks/useAdviceText';
 import { useForecast } from '../../weather/hooks/useForecast';
 
 export function useHeadline(wateringAdvice) {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const planContext = usePlanContext();
   const { freshForecast } = useForecast();
   const occurrences = useUpcomingTasks();
   const getTaskText = useTaskText();
   const getAdviceText = useAdviceText();
-  const headline = chooseHeadline({ profile, freshForecast, wateringAdvice, occurrences });
+  const headline = chooseHeadline({ occurrences, planContext, freshForecast, wateringAdvice });
 
   switch (headline.kind) {
     case 'water':

@@ -1,4 +1,5 @@
 import { RegenerateOffer } from '../../schedule/RegenerateOffer';
+import { ReminderOffer } from '../../schedule/ReminderOffer';
 import { UpNextSection } from '../../schedule/UpNextSection';
 import { SoilTemperatureCard } from '../../weather/SoilTemperatureCard';
 import { WeatherCard } from '../../weather/WeatherCard';
@@ -26,6 +27,7 @@ export function HomeView({
       <WateringCard progress={home.progress} advice={home.advice} onPress={onOpenWatering} />
       <RegenerateOffer />
       <UpNextSection />
+      <ReminderOffer />
       <SoilTemperatureCard />
     </HomeHero>
   );

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { listReminders } from '../../../domain/schedule/reminders';
 import { syncReminders } from '../../../services/notifications/syncReminders';
-import { useAppStore, useServices, useStores } from '../../../stores/AppContext';
+import { useServices, useStores } from '../../../stores/AppContext';
 import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useOnForeground } from '../../shared/hooks/useOnForeground';
 import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useProfile } from '../../shared/hooks/useProfile';
+import { useActiveTasks } from './useActiveTasks';
 import { useReminderToggle } from './useReminderToggle';
 import { useTaskText } from './useTaskText';
 
@@ -18,9 +20,10 @@ export function useReminderSync() {
   const { setNotificationPermission } = useStores().tasks.getState();
   const { showToast } = useOverlays();
   const { formatDayRange } = useFormatters();
-  const tasks = useAppStore('tasks', (state) => state.tasks);
+  const tasks = useActiveTasks();
   const { isEnabled } = useReminderToggle();
   const getTaskText = useTaskText();
+  const profile = useProfile();
   const todayKey = useTodayKey();
   const lastSync = useRef(Promise.resolve());
 
@@ -56,5 +59,5 @@ export function useReminderSync() {
 
   useEffect(() => {
     enqueueSync();
-  }, [tasks, isEnabled, getTaskText, todayKey, foregroundCount]);
+  }, [tasks, isEnabled, t, profile, todayKey, foregroundCount]);
 }

@@ -18,8 +18,10 @@ export function useReminderToggle() {
   async function requestPermission() {
     const isGranted = await notifier.requestPermission();
     stores.tasks.getState().setNotificationPermission(isGranted);
-    if (isGranted) return;
+    return isGranted;
+  }
 
+  async function offerSystemSettings() {
     const shouldOpenSettings = await confirmAction({
       title: t('schedule.reminders.name'),
       message: t('schedule.reminders.denied'),
@@ -31,12 +33,15 @@ export function useReminderToggle() {
 
   async function setEnabled(isEnabled) {
     stores.preferences.getState().setRemindersEnabled(isEnabled);
-    if (isEnabled && !hasPermission) await requestPermission();
+    if (!isEnabled || hasPermission) return;
+    const isGranted = await requestPermission();
+    if (!isGranted) await offerSystemSettings();
   }
 
   return {
     isEnabled: isPreferred && hasPermission,
     needsPermission: isPreferred && !hasPermission,
     setEnabled,
+    requestPermission,
   };
 }

@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findGrass } from '../../../domain/catalog';
-import { parseDayKey } from '../../../domain/dates';
 import { getGrowthPhase, getTypicalGrowth } from '../../../domain/schedule/growth';
+import { getMonthOfDay } from '../../../domain/schedule/months';
 import { groupByCategory, listMonthOccurrences } from '../../../domain/schedule/occurrences';
 import { isUnknownWarmZoneGrass } from '../../../domain/schedule/substitutions';
-import { useAppStore } from '../../../stores/AppContext';
 import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useOverlays } from '../../shared/hooks/useOverlays';
 import { useProfile } from '../../shared/hooks/useProfile';
+import { useActiveTasks } from './useActiveTasks';
 import { useRegeneratePlan } from './useRegeneratePlan';
-import { useReminderToggle } from './useReminderToggle';
 
 export function useSchedule() {
   const { t } = useTranslation();
@@ -20,14 +19,13 @@ export function useSchedule() {
   const { params } = useRoute();
   const profile = useProfile();
   const todayKey = useTodayKey();
-  const tasks = useAppStore('tasks', (state) => state.tasks);
+  const tasks = useActiveTasks();
   const { confirmAction } = useOverlays();
   const regeneratePlan = useRegeneratePlan();
-  const reminderToggle = useReminderToggle();
   const [isAdding, setIsAdding] = useState(false);
   const [openTaskId, setOpenTaskId] = useState(null);
 
-  const month = params?.month ?? parseDayKey(todayKey).getMonth() + 1;
+  const month = params?.month ?? getMonthOfDay(todayKey);
   const occurrences = listMonthOccurrences(tasks, month, todayKey);
 
   async function confirmRegeneration() {
@@ -51,7 +49,6 @@ export function useSchedule() {
     },
     isGrassUnknown: !findGrass(profile.grassType),
     areTreatmentsOmitted: isUnknownWarmZoneGrass(profile),
-    isReminderOfferVisible: reminderToggle.needsPermission && tasks.some((task) => task.reminder),
     isAdding,
     openOccurrence: occurrences.find(({ task }) => task.id === openTaskId),
     onSelectMonth: (selectedMonth) => navigation.setParams({ month: selectedMonth }),
@@ -61,6 +58,5 @@ export function useSchedule() {
     onCloseTask: () => setOpenTaskId(null),
     onRegenerate: confirmRegeneration,
     onScanGrass: () => navigation.navigate('ScanPicker'),
-    onAnswerReminderOffer: reminderToggle.setEnabled,
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { findBestDay } from '../../../domain/today/bestDay';
-import { findTaskConflicts } from '../../../domain/treatments/conflicts';
+import { hasConflict } from '../../../domain/treatments/conflicts';
 import { usePlanContext } from '../../treatments/hooks/usePlanContext';
 import { useDayName } from '../../weather/hooks/useDayName';
 import { useForecast } from '../../weather/hooks/useForecast';
@@ -25,17 +25,15 @@ export function useTaskSummary() {
 
     const interval =
       task.mowing && (task.mowing.isWeekly ? t('tasks.weekly') : t('tasks.fortnightly'));
-    const hasConflict = findTaskConflicts({ task, ...planContext }).length > 0;
-    const isAdvisable = status !== 'missed' && !hasConflict;
-    const bestDayKey =
-      isAdvisable && findBestDay(occurrence, planContext.profile, freshForecast)?.dayKey;
+    const isConflicting = hasConflict(task, planContext);
+    const bestDayKey = findBestDay(occurrence, planContext, freshForecast)?.dayKey;
     return {
       title,
       subtitle: [dueText, amount ?? interval].filter(Boolean).join(' · '),
       bestDay:
         bestDayKey && t('bestDay.day', { day: getDayName(bestDayKey, freshForecast.todayKey) }),
-      hasConflict,
-      hasHerbicide: task.advisesHerbicide && !hasConflict,
+      hasConflict: isConflicting,
+      hasHerbicide: task.advisesHerbicide && !isConflicting,
     };
   };
 }

@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COMPOST_DEPTH_MM, MAX_THATCH_DEPTH_MM } from '../../../domain/schedule/amounts';
+import { PH_PRODUCT_IDS } from '../../../domain/soil/amendments';
+import { useSpeciesTitle } from '../../scan/hooks/useSpeciesTitle';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useProfile } from '../../shared/hooks/useProfile';
 import { RULE_TEXT_IDS } from '../ruleTextIds';
@@ -30,18 +31,49 @@ function getRuleText({ ruleId, mowing }, { t, formatters, profile }) {
   };
 }
 
+function getAmendmentText(
+  { amendment: { productId }, scanStep: { application } },
+  { t, formatters },
+) {
+  const values = {
+    name: t(`soil.products.${productId}`),
+    number: formatters.formatNumber(application.number),
+    total: formatters.formatNumber(application.count),
+  };
+  return {
+    title: t(
+      application.count > 1 ? 'treatments.titles.applyPart' : 'treatments.titles.apply',
+      values,
+    ),
+    notes: t(
+      PH_PRODUCT_IDS.includes(productId) ? `soil.tips.${productId}` : 'treatments.nutrientNotes',
+    ),
+  };
+}
+
+function getScanStepText(task, context) {
+  const { t, getSpeciesTitle } = context;
+  const { kind, name, weedId } = task.scanStep;
+  if (kind === 'applyAmendment') return getAmendmentText(task, context);
+  const titleId = kind === 'applyPrinted' ? 'apply' : kind;
+  return {
+    title: t(`treatments.titles.${titleId}`, {
+      name: getSpeciesTitle('weed', { speciesId: weedId, name }),
+    }),
+    notes: kind === 'followUp' ? t('treatments.followUpNotes') : task.notes,
+  };
+}
+
 function getAmountText(task, { t, formatters, profile }) {
-  const { formatMass, formatRate } = formatters;
-  if (task.nitrogenGramsPerM2 !== null) {
-    const amount = formatMass(task.nitrogenGramsPerM2 * profile.areaValue);
-    return { amount: t('tasks.nitrogen', { amount }), rate: formatRate(task.nitrogenGramsPerM2) };
-  }
-  if (task.seedGramsPerM2 === null) return { amount: null, rate: null };
-  const rate = formatRate(task.seedGramsPerM2);
+  const { nitrogenGramsPerM2, seedGramsPerM2, amendment } = task;
+  const gramsPerM2 = nitrogenGramsPerM2 ?? seedGramsPerM2 ?? amendment?.gramsPerM2 ?? null;
+  if (gramsPerM2 === null) return { amount: null, rate: null };
+  const rate = formatters.formatRate(gramsPerM2);
+  const amount = formatters.formatMass(gramsPerM2 * profile.areaValue);
+  if (nitrogenGramsPerM2 !== null) return { amount: t('tasks.nitrogen', { amount }), rate };
+  if (seedGramsPerM2 === null) return { amount, rate };
   // The area of bare patches is unknown, so they get only a rate.
-  if (task.id === 'sowPatches') return { amount: null, rate };
-  const amount = formatMass(task.seedGramsPerM2 * profile.areaValue);
-  return { amount: t('tasks.seed', { amount }), rate };
+  return { amount: task.id === 'sowPatches' ? null : t('tasks.seed', { amount }), rate };
 }
 
 /**
@@ -52,13 +84,18 @@ export function useTaskText() {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const profile = useProfile();
+  const getSpeciesTitle = useSpeciesTitle();
+  const context = { t, formatters, profile, getSpeciesTitle };
 
-  return useCallback(
-    (task) => {
-      const context = { t, formatters, profile };
-      const { title, notes, reason } = task.ruleId ? getRuleText(task, context) : task;
-      return { title, notes, reason, ...getAmountText(task, context) };
-    },
-    [t, formatters, profile],
-  );
+  return function getTaskText(task) {
+    const { title, notes, reason } = task;
+    return {
+      title,
+      notes,
+      reason,
+      ...(task.ruleId && getRuleText(task, context)),
+      ...(task.scanStep && getScanStepText(task, context)),
+      ...getAmountText(task, context),
+    };
+  };
 }

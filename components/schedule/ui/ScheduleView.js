@@ -13,12 +13,12 @@ import {
   SectionLabel,
 } from '../../ui';
 import { RegenerateOffer } from '../RegenerateOffer';
+import { ReminderOffer } from '../ReminderOffer';
 import { TaskFormSheet } from '../TaskFormSheet';
 import { TaskList } from '../TaskList';
 import { TaskSheet } from '../TaskSheet';
 import { GrowthCard } from './GrowthCard';
 import { MonthChips } from './MonthChips';
-import { ReminderOffer } from './ReminderOffer';
 
 export function ScheduleView({
   month,
@@ -26,7 +26,6 @@ export function ScheduleView({
   summary,
   isGrassUnknown,
   areTreatmentsOmitted,
-  isReminderOfferVisible,
   isAdding,
   openOccurrence,
   onSelectMonth,
@@ -36,7 +35,6 @@ export function ScheduleView({
   onCloseTask,
   onRegenerate,
   onScanGrass,
-  onAnswerReminderOffer,
 }) {
   const { t } = useTranslation();
 
@@ -82,7 +80,7 @@ export function ScheduleView({
           <Button icon="plus" label={t('tasks.add')} onPress={onAdd} />
         </EmptyState>
       )}
-      {isReminderOfferVisible && <ReminderOffer onAnswer={onAnswerReminderOffer} />}
+      <ReminderOffer />
       {isAdding && <TaskFormSheet month={month} onSaved={showTaskMonth} onClose={onCloseForm} />}
       {openOccurrence && (
         <TaskSheet occurrence={openOccurrence} onSaved={showTaskMonth} onClose={onCloseTask} />

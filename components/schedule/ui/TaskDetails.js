@@ -35,7 +35,7 @@ export function TaskDetails({
       <TaskTags occurrence={occurrence} />
       {hasHerbicideWarning && <HerbicideWarning />}
       {!isCompleted && <ConflictNotice task={task} />}
-      {!isCompleted && <BestDayNote task={task} />}
+      <BestDayNote occurrence={occurrence} />
       <CardList>
         <ListRow
           {...CATEGORY_BADGES[task.category]}
@@ -50,7 +50,7 @@ export function TaskDetails({
             subtitle={areaText && `${areaText}\n${text.rate}`}
           />
         )}
-        {task.treatment === 'nitrogen' && (
+        {onOpenCalculator && (
           <ListRow
             icon="calculator-variant-outline"
             title={t('tasks.calculator')}

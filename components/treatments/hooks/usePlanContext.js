@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
-import { useAppStore } from '../../../stores/AppContext';
+import { useActiveTasks } from '../../schedule/hooks/useActiveTasks';
 import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useProfile } from '../../shared/hooks/useProfile';
 
-/** The `{ tasks, profile, today }` that the rules in domain/treatments take. */
+/** The `{ tasks, profile, today }` that the rules in domain/treatments and domain/today take. */
 export function usePlanContext() {
-  const tasks = useAppStore('tasks', (state) => state.tasks);
+  const tasks = useActiveTasks();
   const profile = useProfile();
   const today = useTodayKey();
 

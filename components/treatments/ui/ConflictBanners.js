@@ -4,18 +4,18 @@ import { useTaskText } from '../../schedule/hooks/useTaskText';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { Banner } from '../../ui';
 
-export function ConflictBanners({ task, conflicts }) {
+export function ConflictBanners({ conflicts }) {
   const { t } = useTranslation();
   const { formatMonth, formatRate } = useFormatters();
   const getTaskText = useTaskText();
 
-  function getMessageValues({ otherTask, totalGramsPerM2, limitGramsPerM2 }) {
+  function getMessageValues({ otherTask, month, totalGramsPerM2, limitGramsPerM2 }) {
     if (otherTask) {
       return { task: getTaskText(otherTask).title, month: formatMonth(otherTask.month) };
     }
     return limitGramsPerM2
       ? { total: formatRate(totalGramsPerM2), limit: formatRate(limitGramsPerM2) }
-      : { month: formatMonth(task.month) };
+      : { month: formatMonth(month) };
   }
 
   return conflicts.map((conflict) => (

@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../styles/tokens';
 import { CATEGORY_BADGES } from '../../schedule/categoryBadges';
+import { useTaskText } from '../../schedule/hooks/useTaskText';
 import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { HerbicideWarning } from '../../shared/ui/HerbicideWarning';
@@ -9,27 +11,30 @@ import { CardList, OptionRow, Text } from '../../ui';
 import { ConflictBanners } from './ConflictBanners';
 
 function ProposalRow({ task, isSelected, conflicts, onToggle }) {
+  const { t } = useTranslation();
   const { formatMonth, formatRelativeDay } = useFormatters();
   const today = useTodayKey();
+  const { title, notes, reason, amount, rate } = useTaskText()(task);
 
   return (
     <View>
       <OptionRow
         role="checkbox"
         {...CATEGORY_BADGES[task.category]}
-        title={task.title}
+        title={title}
         subtitle={task.dueDate ? formatRelativeDay(task.dueDate, today) : formatMonth(task.month)}
         isSelected={isSelected}
         onPress={() => onToggle(task.id)}
       />
       <View style={styles.details}>
-        {Boolean(task.reason) && <Text>{task.reason}</Text>}
-        {Boolean(task.notes) && (
+        {Boolean(reason) && <Text>{reason}</Text>}
+        {Boolean(amount) && <Text>{t('treatments.amountNotes', { mass: amount, rate })}</Text>}
+        {Boolean(notes) && (
           <Text variant="caption" color="secondaryText">
-            {task.notes}
+            {notes}
           </Text>
         )}
-        <ConflictBanners task={task} conflicts={conflicts} />
+        <ConflictBanners conflicts={conflicts} />
       </View>
     </View>
   );

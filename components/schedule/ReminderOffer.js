@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../../styles/tokens';
-import { Button, Card, ListRow, Row } from '../../ui';
+import { SPACING } from '../../styles/tokens';
+import { Button, Card, ListRow, Row } from '../ui';
+import { useActiveTasks } from './hooks/useActiveTasks';
+import { useReminderToggle } from './hooks/useReminderToggle';
 
-export function ReminderOffer({ onAnswer }) {
+/** Renders nothing unless a task's reminder is waiting for the notification permission. */
+export function ReminderOffer() {
   const { t } = useTranslation();
+  const tasks = useActiveTasks();
+  const { needsPermission, setEnabled } = useReminderToggle();
+
+  if (!needsPermission || !tasks.some((task) => task.reminder)) return null;
 
   return (
     <Card style={styles.card}>
@@ -21,13 +28,13 @@ export function ReminderOffer({ onAnswer }) {
           variant="text"
           label={t('schedule.reminders.notNow')}
           style={styles.button}
-          onPress={() => onAnswer(false)}
+          onPress={() => setEnabled(false)}
         />
         <Button
           variant="secondary"
           label={t('schedule.reminders.turnOn')}
           style={styles.button}
-          onPress={() => onAnswer(true)}
+          onPress={() => setEnabled(true)}
         />
       </Row>
     </Card>
@@ -35,6 +42,6 @@ export function ReminderOffer({ onAnswer }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.sm, paddingTop: SPACING.xs, gap: 0 },
+  card: { paddingTop: SPACING.xs, gap: 0 },
   button: { flexGrow: 1, flexBasis: 120 },
 });
