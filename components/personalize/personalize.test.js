@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildScan } from '../../test/buildScan';
+import { PICKED_PHOTO, PREPARED_PHOTO } from '../../test/createTestServices';
 import { buildPremiumEntitlement } from '../../test/factories';
 import { FakeServer } from '../../test/FakeServer';
 import { advanceTime, press, renderApp } from '../../test/renderApp';
@@ -87,6 +88,23 @@ describe('the form', () => {
     await addPhoto(app);
 
     expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+  });
+
+  it('deletes the picked original of a photo', async () => {
+    const app = await renderPersonalize();
+
+    await addPhoto(app);
+
+    expect(app.services.photoFiles.deleteTemporaryPhoto).toHaveBeenCalledWith(PICKED_PHOTO.uri);
+  });
+
+  it('deletes its photos when the screen closes', async () => {
+    const app = await renderPersonalize();
+    await addPhoto(app);
+
+    await screen.unmountAsync();
+
+    expect(app.services.photoFiles.deleteTemporaryPhoto).toHaveBeenCalledWith(PREPARED_PHOTO.uri);
   });
 
   it('removes a photo', async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getSoilOutlook } from '../../domain/today/soilTemperature';
 import { useFormatters } from '../shared/hooks/useFormatters';
-import { useProfile } from '../shared/hooks/useProfile';
+import { usePlanContext } from '../treatments/hooks/usePlanContext';
 import { CardList, ListRow, Text } from '../ui';
 import { useDayName } from './hooks/useDayName';
 import { useForecast } from './hooks/useForecast';
@@ -14,7 +14,7 @@ export function SoilTemperatureCard() {
   const { formatTemperature } = useFormatters();
   const { freshForecast } = useForecast();
   const getDayName = useDayName();
-  const outlook = getSoilOutlook(useProfile(), freshForecast);
+  const outlook = getSoilOutlook(usePlanContext(), freshForecast);
   if (outlook === null) return null;
   const { temperatureC, isEstimate, windows } = outlook;
 

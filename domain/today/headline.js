@@ -1,5 +1,6 @@
 import { addDaysToDayKey } from '../dates';
 import { isRoutineTask } from '../schedule/rules';
+import { hasFullMonthWindow } from '../schedule/task';
 import { hasConflict } from '../treatments/conflicts';
 import { getDay } from '../weather/days';
 import { hasFrost } from '../weather/warnings';
@@ -25,6 +26,10 @@ function listCandidates(occurrences, planContext, freshForecast) {
     .filter(({ bestDay }) => bestDay?.todayObstacle !== 'germinated');
 }
 
+function hasShortWindow(task) {
+  return task.dueDate !== null || !hasFullMonthWindow(task);
+}
+
 /** Mowing comes last, since it suits most days and would otherwise hide every other task. */
 function chooseWorkForToday(candidates) {
   const findGoodDay = (activity) =>
@@ -34,7 +39,9 @@ function chooseWorkForToday(candidates) {
   if (activity) return { kind: 'goodDay', activity };
   const candidate =
     findGoodDay('correctingPh') ??
-    candidates.find(({ task, status, bestDay }) => task.dueDate && status === 'due' && !bestDay);
+    candidates.find(
+      ({ task, status, bestDay }) => status === 'due' && !bestDay && hasShortWindow(task),
+    );
   if (candidate) return { kind: 'task', task: candidate.task };
   return findGoodDay('mowing') ? { kind: 'goodDay', activity: 'mowing' } : null;
 }

@@ -85,8 +85,11 @@ describe('chooseHeadline', () => {
     expect(getHeadline({ ruleIds: ['overseed', 'sprayWeeds'] }).kind).toBe('nothingDue');
   });
 
-  it('puts a task dated today before mowing', () => {
-    const task = buildTask({ dueDate: FORECAST_TODAY });
+  it.each([
+    ['dated today', { dueDate: FORECAST_TODAY }],
+    ['with a short window', { month: 6, window: { firstDay: 1, lastDay: 15 } }],
+  ])('puts a task %s before mowing', (_description, fields) => {
+    const task = buildTask(fields);
 
     expect(getHeadline({ ruleIds: ['mow'], otherTasks: [task] })).toEqual({ kind: 'task', task });
   });

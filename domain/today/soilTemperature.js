@@ -9,11 +9,13 @@ import {
   JUN,
   MAR,
   MAY,
+  NOV,
   OCT,
   SEP,
   shiftMonth,
 } from '../schedule/months';
 import { canUseHerbicide, isUnknownWarmZoneGrass } from '../schedule/substitutions';
+import { isPreEmergentActive } from '../treatments/conflicts';
 import { calculateMean, calculateMeanAirC, listDaysBefore } from '../weather/days';
 
 const MEAN_DAY_COUNT = 5;
@@ -25,11 +27,25 @@ export const SEEDING_SOIL_RANGES_C = {
   warm: { min: 21, max: Infinity },
 };
 
-// Northern hemisphere. Seeding stops early enough for seedlings to establish before frost.
-const CRABGRASS_MONTHS = [FEB, MAR, APR, MAY];
+// Northern months. Later, soil in this range is a cool spell after crabgrass has germinated.
+const CRABGRASS_MONTHS = {
+  cold: [MAR, APR, MAY],
+  maritime: [],
+  transition: [FEB, MAR, APR],
+  mediterranean: [FEB, MAR],
+  subtropical: [FEB, MAR],
+  tropical: [],
+};
+
+// Northern months that leave seedlings time to establish before frost or summer heat.
 const WARM_SEEDING_MONTHS = [APR, MAY, JUN, JUL];
-const COOL_SEEDING_MONTHS = [MAR, APR, MAY, AUG, SEP, OCT];
-const COLD_ZONE_SEEDING_MONTHS = [APR, MAY, AUG, SEP];
+const COOL_SEEDING_MONTHS = {
+  cold: [APR, MAY, AUG, SEP],
+  maritime: [MAR, APR, MAY, AUG, SEP, OCT],
+  transition: [MAR, APR, AUG, SEP, OCT],
+  mediterranean: [MAR, APR, SEP, OCT, NOV],
+  subtropical: [OCT, NOV],
+};
 
 /**
  * Returns `{ temperatureC, isEstimate }` for the five days that end on `dayKey`, or null. The
@@ -42,30 +58,35 @@ export function getSoilTemperature(forecast, dayKey) {
   return temperatureC === null ? null : { temperatureC, isEstimate: soilC === null };
 }
 
-function getSeedingMonths(season, climateZone) {
-  if (season === 'warm') return WARM_SEEDING_MONTHS;
-  return climateZone === 'cold' ? COLD_ZONE_SEEDING_MONTHS : COOL_SEEDING_MONTHS;
+export function isCrabgrassSeason(profile, dayKey) {
+  const month = shiftMonth(getMonthOfDay(dayKey), profile.hemisphere);
+  return CRABGRASS_MONTHS[resolveLawn(profile).climateZone].includes(month);
 }
 
-export function isCrabgrassSeason({ climateZone, hemisphere }, dayKey) {
-  const month = shiftMonth(getMonthOfDay(dayKey), hemisphere);
-  return !['maritime', 'tropical'].includes(climateZone) && CRABGRASS_MONTHS.includes(month);
+function isSeedingSeason(profile, dayKey) {
+  const { grass, climateZone } = resolveLawn(profile);
+  if (!grass.isSoldAsSeed || climateZone === 'tropical' || isUnknownWarmZoneGrass(profile))
+    return false;
+  const months = grass.season === 'warm' ? WARM_SEEDING_MONTHS : COOL_SEEDING_MONTHS[climateZone];
+  return months.includes(shiftMonth(getMonthOfDay(dayKey), profile.hemisphere));
 }
 
 export function hasCrabgrassGerminated(soil) {
   return soil !== null && soil.temperatureC >= CRABGRASS_SOIL_RANGE_C.max;
 }
 
-function listWindowsInSeason(profile, dayKey) {
-  const { grass, climateZone } = resolveLawn(profile);
-  if (climateZone === 'tropical' || isUnknownWarmZoneGrass(profile)) return [];
-  const month = shiftMonth(getMonthOfDay(dayKey), profile.hemisphere);
+function listWindows({ tasks, profile }, dayKey) {
+  // An active pre-emergent needs no second dose, and stops grass seed.
+  if (isPreEmergentActive(tasks, dayKey)) return [];
   const windows = [];
   if (canUseHerbicide(profile) && isCrabgrassSeason(profile, dayKey)) {
     windows.push({ kind: 'crabgrass', rangeC: CRABGRASS_SOIL_RANGE_C });
   }
-  if (grass.isSoldAsSeed && getSeedingMonths(grass.season, climateZone).includes(month)) {
-    windows.push({ kind: 'seeding', rangeC: SEEDING_SOIL_RANGES_C[grass.season] });
+  if (isSeedingSeason(profile, dayKey)) {
+    windows.push({
+      kind: 'seeding',
+      rangeC: SEEDING_SOIL_RANGES_C[resolveLawn(profile).grass.season],
+    });
   }
   return windows;
 }
@@ -89,12 +110,13 @@ function getWindowStatus({ kind, rangeC }, soil, forecast) {
 
 /**
  * Returns `{ temperatureC, isEstimate, windows: [{ kind, status, dayKey?, thresholdC? }] }` with
- * the windows that are in season for this lawn, or null without data.
+ * the windows that are in season for this lawn, or null without data. `planContext` is
+ * `{ tasks, profile }`.
  */
-export function getSoilOutlook(profile, freshForecast) {
+export function getSoilOutlook(planContext, freshForecast) {
   const soil = freshForecast && getSoilTemperature(freshForecast, freshForecast.todayKey);
   if (soil === null) return null;
-  const windows = listWindowsInSeason(profile, freshForecast.todayKey).map((soilWindow) => ({
+  const windows = listWindows(planContext, freshForecast.todayKey).map((soilWindow) => ({
     kind: soilWindow.kind,
     ...getWindowStatus(soilWindow, soil, freshForecast),
   }));

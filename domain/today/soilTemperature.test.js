@@ -1,12 +1,13 @@
+import { buildRuleTask } from '../../test/buildRuleTask';
 import { buildProfile } from '../../test/factories';
 import { buildForecastOn } from '../../test/buildWeather';
 import { getSoilOutlook } from './soilTemperature';
 
 const LAWN = { grassType: 'tallFescue', climateZone: 'transition', hemisphere: 'north' };
 
-function getOutlook({ todayKey = '2026-04-02', soilC, profile, ...fields }) {
+function getOutlook({ todayKey = '2026-04-02', soilC, profile, tasks = [], ...fields }) {
   const forecast = buildForecastOn(todayKey, { everyDay: { soilTemperatureC: soilC }, ...fields });
-  return getSoilOutlook(buildProfile({ ...LAWN, ...profile }), forecast);
+  return getSoilOutlook({ tasks, profile: buildProfile({ ...LAWN, ...profile }) }, forecast);
 }
 
 function findWindow(kind, options) {
@@ -30,7 +31,7 @@ describe('soil temperature', () => {
   });
 
   it('is null without a fresh forecast', () => {
-    expect(getSoilOutlook(buildProfile(), null)).toBeNull();
+    expect(getSoilOutlook({ tasks: [], profile: buildProfile() }, null)).toBeNull();
   });
 });
 
@@ -67,10 +68,23 @@ describe('the crabgrass window', () => {
       'for an unknown grass in a warm zone',
       { profile: { grassType: null, climateZone: 'subtropical' } },
     ],
+    [
+      'in a cool mediterranean May',
+      { todayKey: '2026-05-12', profile: { climateZone: 'mediterranean' } },
+    ],
     ['in the tropics', { profile: { climateZone: 'tropical' } }],
   ])('is absent %s', (_, options) => {
     expect(findWindow('crabgrass', { soilC: 11, ...options })).toBeUndefined();
   });
+});
+
+it.each([
+  ['2026-03-20T12:00:00.000Z', []],
+  ['2025-03-20T12:00:00.000Z', ['crabgrass', 'seeding']],
+])('after a preventer on %s the windows are %j', (completedAt, expected) => {
+  const tasks = [buildRuleTask('springPreEmergent', { completedAt })];
+
+  expect(getOutlook({ soilC: 11, tasks }).windows.map(({ kind }) => kind)).toEqual(expected);
 });
 
 describe('the seeding window', () => {

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { parseDayKey } from '../dates';
+import { addDaysToDayKey, parseDayKey } from '../dates';
 import { getNitrogenLimits } from '../fertilizer/limits';
 import { isDormant } from '../schedule/growth';
 import { getDueWindow, listPendingOccurrences } from '../schedule/occurrences';
@@ -139,4 +139,15 @@ export function findTaskConflicts({ task, tasks, profile, today }) {
 
 export function hasConflict(task, { tasks, profile, today }) {
   return findTaskConflicts({ task, tasks, profile, today }).length > 0;
+}
+
+/** Whether a completed pre-emergent still stops seed on `dayKey`. */
+export function isPreEmergentActive(tasks, dayKey) {
+  const cutoffDay = addDaysToDayKey(dayKey, -SEEDING_INTERVAL_DAYS.preEmergent.beforeSeeding);
+  return tasks.some(
+    (task) =>
+      task.treatment === 'preEmergent' &&
+      task.completedAt !== null &&
+      getCompletionDay(task) > cutoffDay,
+  );
 }

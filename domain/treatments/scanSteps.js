@@ -15,7 +15,7 @@ import { findDueDate, isGrowthMonth } from './timing';
  * @typedef {object} Step
  * @property {string} key Unique within the scan, and stable when its values are corrected.
  * @property {string} kind Selects the task's text.
- * @property {'any' | 'mild' | 'growth' | 'feed'} season
+ * @property {'any' | 'mild' | 'growth' | 'renovation' | 'feed'} season
  * @property {object} fields Task fields; `planStep` adds `dueDate`.
  */
 
@@ -26,9 +26,9 @@ const ANNUAL_LIFE_CYCLES = ['summerAnnual', 'winterAnnual'];
 
 const ISSUE_ACTIONS = {
   drought: { season: 'any', fields: { category: 'watering' } },
-  compaction: { season: 'growth', fields: { category: 'aeration' } },
-  thatch: { season: 'growth', fields: { category: 'aeration' } },
-  moss: { season: 'growth', fields: { category: 'weedControl' } },
+  compaction: { season: 'renovation', fields: { category: 'aeration' } },
+  thatch: { season: 'renovation', fields: { category: 'aeration' } },
+  moss: { season: 'renovation', fields: { category: 'weedControl' } },
   nutrient: {
     season: 'feed',
     fields: {

@@ -87,6 +87,17 @@ describe('a health check', () => {
     expect(getDueDates(steps)).toEqual({ 'issue-0': '2027-05-10', followUp: '2027-05-31' });
   });
 
+  it.each([
+    ['2027-01-10', '2027-04-06'],
+    ['2027-07-10', '2027-09-06'],
+  ])('rakes maritime moss that is found on %s on %s', (today, expected) => {
+    const options = { grassType: 'perennialRyegrass', climateZone: 'maritime', today };
+
+    const steps = planSteps('health', { issues: [{ kind: 'moss', severity: 'low' }] }, options);
+
+    expect(getDueDates(steps)['issue-0']).toBe(expected);
+  });
+
   it('postpones aeration until the summer heat is over', () => {
     const result = { issues: [{ kind: 'compaction', severity: 'high' }] };
 

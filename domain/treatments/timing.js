@@ -2,10 +2,13 @@ import { addDaysToDayKey } from '../dates';
 import { getGrowthPhase, resolveLawn } from '../schedule/growth';
 import {
   APR,
+  AUG,
   DEC,
   FEB,
   getMonthOfDay,
   JAN,
+  JUL,
+  JUN,
   MAR,
   MAY,
   NOV,
@@ -19,6 +22,8 @@ import { hasConflict } from './conflicts';
 
 const WEEKS_PER_YEAR = 53;
 const ACTIVE_GROWTH_PHASES = ['strong', 'steady'];
+// Growth peaks in the maritime summer, but spring and autumn are the customary working seasons.
+const MARITIME_GROWTH_MONTHS = [APR, MAY, JUN, JUL, AUG, SEP, OCT];
 
 // Northern months with neither frozen ground nor summer heat. The tropics have no such limit.
 const MILD_MONTHS = {
@@ -36,8 +41,20 @@ function isMildMonth(profile, month) {
 }
 
 export function isGrowthMonth(profile, month) {
+  const { grass, climateZone } = resolveLawn(profile);
+  if (grass.season === 'cool' && climateZone === 'maritime') {
+    return MARITIME_GROWTH_MONTHS.includes(shiftMonth(month, profile.hemisphere));
+  }
   const grassType = isUnknownWarmZoneGrass(profile) ? 'bermuda' : profile.grassType;
   return ACTIVE_GROWTH_PHASES.includes(getGrowthPhase({ ...profile, grassType }, month));
+}
+
+/** Cool-season grass does not recover from raking or coring in summer, even a mild one. */
+function isRenovationMonth(profile, month) {
+  const isCoolSeason =
+    resolveLawn(profile).grass.season === 'cool' && !isUnknownWarmZoneGrass(profile);
+  const isSummer = [JUN, JUL, AUG].includes(shiftMonth(month, profile.hemisphere));
+  return isGrowthMonth(profile, month) && !(isCoolSeason && isSummer);
 }
 
 function isFeedMonth(profile, month) {
@@ -49,6 +66,7 @@ const SEASON_PREDICATES = {
   any: () => true,
   mild: isMildMonth,
   growth: isGrowthMonth,
+  renovation: isRenovationMonth,
   feed: isFeedMonth,
 };
 

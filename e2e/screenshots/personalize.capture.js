@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { buildScan } from '../../test/buildScan';
 import { buildPremiumEntitlement } from '../../test/factories';
 import { choosePhoto, press, setScenarios, test } from '../support/app';
@@ -14,8 +16,8 @@ const SEEDING_TASK = {
   nitrogenGramsPerM2: null,
 };
 
-async function openPersonalize(page) {
-  const entitlement = buildPremiumEntitlement({ expiresAt: '2999-01-01T00:00:00.000Z' });
+async function openPersonalize(page, expiresAt = new Date(2999, 0, 1)) {
+  const entitlement = buildPremiumEntitlement({ expiresAt: expiresAt.toISOString() });
   await openApp(page, { entitlement: { entitlement }, scans: [buildScan('weed')] });
   await press(page, translate('tabs.schedule'), 'tab');
   await press(page, translate('personalize.title'));
@@ -31,6 +33,20 @@ test('form, then preview', async ({ page }) => {
   await captureScreen(page, 'personalize-filled');
   await press(page, translate('personalize.submit'));
   await captureScreen(page, 'personalize-preview');
+});
+
+test('offline', async ({ page, context }) => {
+  await openPersonalize(page);
+  await context.setOffline(true);
+  await captureScreen(page, 'personalize-offline');
+});
+
+test('locked after Premium expires', async ({ page }) => {
+  await page.clock.install();
+  await openPersonalize(page, addMinutes(new Date(), 30));
+  await page.clock.fastForward('01:00:00');
+  await page.getByText(translate('personalize.unlock')).waitFor();
+  await captureScreen(page, 'personalize-locked');
 });
 
 for (const model of ['delayed', 'unavailable']) {

@@ -48,3 +48,23 @@ it('names yesterday across a month boundary', () => {
 it('adds the year to a date in another year', () => {
   expect(dates.formatRelativeDay('2026-04-06', '2027-05-01')).toBe('6 April 2026');
 });
+
+it('rounds a mass so that its multiple agrees with what is shown', () => {
+  const doseGrams = 5_260;
+
+  expect([doseGrams, 2 * imperial.roundMass(doseGrams)].map(imperial.formatMass)).toEqual([
+    '12 lb',
+    '24 lb',
+  ]);
+});
+
+it('isolates a temperature from right-to-left text', () => {
+  const hebrew = createQuantityFormatters({
+    t,
+    locale: 'he',
+    unitSystem: 'metric',
+    isRightToLeft: true,
+  });
+
+  expect(hebrew.formatTemperature(-2)).toBe('\u2066−2°\u2069');
+});

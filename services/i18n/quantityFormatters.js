@@ -8,6 +8,17 @@ import {
   OUNCES_PER_POUND,
 } from '../../domain/units';
 
+const MASS_UNITS = {
+  metric: [
+    { key: 'units.grams', grams: 1 },
+    { key: 'units.kilograms', grams: 1000 },
+  ],
+  imperial: [
+    { key: 'units.ounces', grams: GRAMS_PER_POUND / OUNCES_PER_POUND },
+    { key: 'units.pounds', grams: GRAMS_PER_POUND },
+  ],
+};
+
 /** Keeps two significant digits or more: 0.25, 2.5, 25. */
 function getFractionDigitCount(value) {
   if (value >= 10) return 0;
@@ -15,7 +26,7 @@ function getFractionDigitCount(value) {
 }
 
 /** Formatters that take metric values and return text in the user's units and locale. */
-export function createQuantityFormatters({ t, locale, unitSystem }) {
+export function createQuantityFormatters({ t, locale, unitSystem, isRightToLeft }) {
   const isImperial = unitSystem === 'imperial';
   // Creating an Intl format is slow on Hermes.
   const numberFormats = new Map();
@@ -42,24 +53,31 @@ export function createQuantityFormatters({ t, locale, unitSystem }) {
   const formatRainValue = (rainMm) =>
     isImperial ? formatNumber(rainMm / MM_PER_INCH, 2) : formatNumber(rainMm, rainMm < 1 ? 1 : 0);
 
+  function getMassUnit(massGrams) {
+    const [smallUnit, largeUnit] = MASS_UNITS[unitSystem];
+    return massGrams < largeUnit.grams ? smallUnit : largeUnit;
+  }
+
   function formatMass(massGrams) {
-    if (!isImperial) {
-      return massGrams < 1000
-        ? t('units.grams', { value: formatAmount(massGrams) })
-        : t('units.kilograms', { value: formatAmount(massGrams / 1000) });
-    }
-    const pounds = massGrams / GRAMS_PER_POUND;
-    return pounds < 1
-      ? t('units.ounces', { value: formatAmount(pounds * OUNCES_PER_POUND) })
-      : t('units.pounds', { value: formatAmount(pounds) });
+    const { key, grams } = getMassUnit(massGrams);
+    return t(key, { value: formatAmount(massGrams / grams) });
+  }
+
+  /** Returns the mass in grams that formatMass shows, so that a total agrees with its parts. */
+  function roundMass(massGrams) {
+    const { grams } = getMassUnit(massGrams);
+    const value = massGrams / grams;
+    const scale = 10 ** getFractionDigitCount(value);
+    return (Math.round(value * scale) / scale) * grams;
   }
 
   function formatTemperature(temperatureC) {
     const degrees = Math.round(
       isImperial ? convertCelsiusToFahrenheit(temperatureC) : temperatureC,
     );
-    // `|| 0` turns -0 into 0.
-    return `${formatNumber(degrees || 0).replace('-', '−')}°`;
+    const text = `${degrees < 0 ? '−' : ''}${formatNumber(Math.abs(degrees))}°`;
+    // The left-to-right isolate keeps the minus sign and the degree sign on their own sides.
+    return isRightToLeft ? `\u2066${text}\u2069` : text;
   }
 
   return {
@@ -67,6 +85,7 @@ export function createQuantityFormatters({ t, locale, unitSystem }) {
     formatDepthValue,
     formatRainValue,
     formatMass,
+    roundMass,
     formatTemperature,
     /** The initial text of a number field: no grouping, and never three decimals. */
     formatInputValue: (value, maximumFractionDigits = 2) =>

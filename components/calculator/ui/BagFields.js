@@ -5,11 +5,14 @@ import { NUTRIENTS } from '../../../domain/soil/nutrients';
 import { SPACING } from '../../../styles/tokens';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { NUTRIENT_SYMBOLS } from '../../soil/chemicalNames';
-import { CardList, SwitchRow, Text, TextField } from '../../ui';
+import { CardList, ErrorText, SwitchRow, Text, TextField, useFontScale } from '../../ui';
+
+const MIN_PERCENT_WIDTH = 84;
 
 export function BagFields({ form, errors, isOverFull, unitSystem, onChange }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const fontScale = useFontScale();
 
   return (
     <>
@@ -22,20 +25,19 @@ export function BagFields({ form, errors, isOverFull, unitSystem, onChange }) {
             error={errors[nutrient]}
             inputMode="decimal"
             selectTextOnFocus
-            style={styles.percent}
+            style={[styles.percent, { flexBasis: MIN_PERCENT_WIDTH * fontScale }]}
             value={form[nutrient]}
             onChangeText={(text) => onChange({ [nutrient]: text })}
           />
         ))}
       </View>
-      <Text
-        role={isOverFull ? 'alert' : undefined}
-        variant="caption"
-        color={isOverFull ? 'danger' : 'secondaryText'}
-        style={styles.hint}
-      >
-        {t(isOverFull ? 'calculator.overFull' : 'calculator.bagHint')}
-      </Text>
+      {isOverFull ? (
+        <ErrorText message={t('calculator.overFull')} style={styles.hint} />
+      ) : (
+        <Text variant="caption" color="secondaryText" style={styles.hint}>
+          {t('calculator.bagHint')}
+        </Text>
+      )}
       <TextField
         label={t(`calculator.size.${unitSystem}`)}
         error={errors.size}
@@ -57,7 +59,7 @@ export function BagFields({ form, errors, isOverFull, unitSystem, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  percents: { flexDirection: 'row', gap: SPACING.sm },
-  percent: { flex: 1 },
+  percents: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  percent: { flexGrow: 1 },
   hint: { marginTop: -6, paddingHorizontal: SPACING.xs },
 });

@@ -13,7 +13,7 @@ export function useHome() {
   const headline = useHeadline(advice);
   const quota = useQuota();
 
-  // A label reads "Portland, OR, US".
+  // A label reads "Portland, OR, United States".
   const town = placeLabel?.split(',')[0];
   const lawnSummary = [getGrassName(grassType), formatArea(areaValue), town]
     .filter(Boolean)

@@ -13,7 +13,7 @@ export function HomeToolbar({ onOpenHistory, onOpenSettings }) {
     <>
       <View style={styles.namePill}>
         <Icon name="grass" color="primary" />
-        <Text variant="section" maxFontSizeMultiplier={1.2}>
+        <Text variant="section" maxFontSizeMultiplier={1.2} numberOfLines={1} style={styles.name}>
           {t('common.appName')}
         </Text>
       </View>
@@ -24,7 +24,9 @@ export function HomeToolbar({ onOpenHistory, onOpenSettings }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  name: { flexShrink: 1 },
   namePill: {
+    flexShrink: 1,
     minHeight: MIN_TARGET_SIZE,
     marginEnd: 'auto',
     paddingStart: SPACING.md,

@@ -11,7 +11,9 @@ export function PlanForm({ fields, errorMessage, isOnline, onSubmit, onBack }) {
   const footer = (
     <>
       {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('personalize.offline')} />}
-      {isOnline && errorMessage && <Banner tone="danger" icon="alert" message={errorMessage} />}
+      {isOnline && errorMessage && (
+        <Banner isAnnounced tone="danger" icon="alert" message={errorMessage} />
+      )}
       <Button
         icon={errorMessage ? 'refresh' : 'creation'}
         label={t(errorMessage ? 'common.retry' : 'personalize.submit')}

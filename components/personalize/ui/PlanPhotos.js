@@ -1,30 +1,20 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MAX_PLAN_PHOTO_COUNT } from '../../../domain/treatments/personalizedTasks';
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { PhotoSourceButtons } from '../../shared/ui/PhotoSourceButtons';
-import { Icon, IconButton, Sheet, Text, Touchable } from '../../ui';
+import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
+import { Icon, IconButton, Text, Touchable } from '../../ui';
 
 export function PlanPhotos({ photoUris, onAddPhoto, onRemovePhoto }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-
-  function openSourceSheet() {
-    Keyboard.dismiss();
-    setIsChoosingSource(true);
-  }
-
-  async function handlePicked(photo) {
-    await onAddPhoto(photo);
-    setIsChoosingSource(false);
-  }
 
   return (
     <View style={styles.field}>
@@ -47,16 +37,18 @@ export function PlanPhotos({ photoUris, onAddPhoto, onRemovePhoto }) {
           <Touchable
             aria-label={t('personalize.addPhoto')}
             style={[styles.tile, styles.addTile]}
-            onPress={openSourceSheet}
+            onPress={() => setIsChoosingSource(true)}
           >
             <Icon name="camera-plus-outline" size={30} color="primary" />
           </Touchable>
         )}
       </View>
       {isChoosingSource && (
-        <Sheet title={t('personalize.addPhoto')} onClose={() => setIsChoosingSource(false)}>
-          <PhotoSourceButtons onPicked={handlePicked} />
-        </Sheet>
+        <PhotoSourceSheet
+          title={t('personalize.addPhoto')}
+          onPicked={onAddPhoto}
+          onClose={() => setIsChoosingSource(false)}
+        />
       )}
     </View>
   );

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseDayKey } from '../../../domain/dates';
+import { getMonthOfDay } from '../../../domain/schedule/months';
 import {
   applyTaskForm,
   createCustomTask,
@@ -26,7 +27,7 @@ const NEW_TASK_VALUES = {
 };
 
 /** The form that edits `task` or, without one, adds a task in `month`. */
-export function useTaskForm({ task, month, onDirtyChange, onInvalid, onSaved }) {
+export function useTaskForm({ task, month, onSaved }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { addTasks, updateTask } = useStores().tasks.getState();
@@ -44,8 +45,7 @@ export function useTaskForm({ task, month, onDirtyChange, onInvalid, onSaved }) 
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const hasChanges = (candidate) =>
-    Object.keys(candidate).some((field) => candidate[field] !== initialValues[field]);
+  const hasChanges = Object.keys(values).some((field) => values[field] !== initialValues[field]);
   const buildTask = (formValues, now) =>
     task
       ? applyTaskForm({ ...task, reason: text.reason }, formValues, now)
@@ -60,11 +60,18 @@ export function useTaskForm({ task, month, onDirtyChange, onInvalid, onSaved }) 
     return issue && isSubmitted ? t('tasks.form.titleMissing') : null;
   }
 
-  function changeValues(changes) {
-    const newValues = { ...values, ...changes };
-    setValues(newValues);
-    onDirtyChange(hasChanges(newValues));
-  }
+  const changeValues = (changes) => setValues({ ...values, ...changes });
+
+  // Android's date dialog reopens on its initial day whenever this callback changes.
+  const changeDueDate = useCallback(
+    (dueDate) =>
+      setValues((previous) => ({
+        ...previous,
+        dueDate,
+        month: dueDate ? getMonthOfDay(dueDate) : previous.month,
+      })),
+    [],
+  );
 
   function changeCategory(category) {
     if (category !== values.category) {
@@ -74,15 +81,12 @@ export function useTaskForm({ task, month, onDirtyChange, onInvalid, onSaved }) 
 
   function saveTask() {
     setIsSubmitted(true);
-    if (!result.success) {
-      onInvalid();
-      return;
-    }
+    if (!result.success) return;
     const savedTask = buildTask(result.data, new Date());
     if (!task) {
       addTasks([savedTask]);
       if (savedTask.reminder) reminderToggle.setEnabled(true);
-    } else if (hasChanges(values)) {
+    } else if (hasChanges) {
       // Saving an unchanged standard task must not make it custom.
       updateTask(task.id, savedTask);
     }
@@ -94,9 +98,11 @@ export function useTaskForm({ task, month, onDirtyChange, onInvalid, onSaved }) 
     values,
     errors: { title: getError('title'), notes: getError('notes') },
     draftTask: buildTask(values, parseDayKey(todayKey)),
+    hasChanges,
     isNew: !task,
     onChange: changeValues,
     onChangeCategory: changeCategory,
+    onChangeDueDate: changeDueDate,
     onSave: saveTask,
   };
 }

@@ -1,24 +1,29 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { parseDayKey, toDayKey } from '../../../domain/dates';
 import { suggestDueDate } from '../../../domain/schedule/taskForm';
 import { useServices } from '../../../stores/AppContext';
 import { useTheme } from '../../../styles/theme';
+import { SPACING } from '../../../styles/tokens';
 import { useTodayKey } from '../../shared/hooks/useEnvironment';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { IconButton, ListRow } from '../../ui';
 
 // Android's picker is a dialog with its own Cancel; elsewhere it is a calendar inside the form.
 const IS_DIALOG = Platform.OS === 'android';
+// iOS's calendar needs 320 pt, and the sheet's margins take 32.
+const MIN_CALENDAR_WINDOW_WIDTH = 352;
 
-/** `onChange` receives a day key, or null when the date is removed. */
+/** `onChange`, which must be stable, receives a day key, or null when the date is removed. */
 export function DueDateField({ task, onChange }) {
   const { t, i18n } = useTranslation();
   const { DatePicker } = useServices();
   const { colors, isDark } = useTheme();
   const { formatFullDate } = useFormatters();
+  const inlineDisplay =
+    useWindowDimensions().width >= MIN_CALENDAR_WINDOW_WIDTH ? 'inline' : 'compact';
   const todayKey = useTodayKey();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const pickerDay = task.dueDate ?? suggestDueDate(task.month, todayKey);
@@ -29,13 +34,17 @@ export function DueDateField({ task, onChange }) {
     setIsPickerOpen(!isPickerOpen);
   }
 
-  function handleValueChange(_event, date) {
-    if (IS_DIALOG) setIsPickerOpen(false);
-    onChange(toDayKey(date));
-  }
+  const closePicker = useCallback(() => setIsPickerOpen(false), []);
+  const handleValueChange = useCallback(
+    (_event, date) => {
+      if (IS_DIALOG) closePicker();
+      onChange(toDayKey(date));
+    },
+    [closePicker, onChange],
+  );
 
   function removeDate() {
-    setIsPickerOpen(false);
+    closePicker();
     onChange(null);
   }
 
@@ -64,7 +73,7 @@ export function DueDateField({ task, onChange }) {
       {isPickerOpen && (
         <DatePicker
           mode="date"
-          display={IS_DIALOG ? 'default' : 'inline'}
+          display={IS_DIALOG ? 'default' : inlineDisplay}
           value={parseDayKey(pickerDay)}
           locale={i18n.language}
           accentColor={colors.primary}
@@ -72,7 +81,7 @@ export function DueDateField({ task, onChange }) {
           accessibilityLabel={t('tasks.form.date')}
           style={styles.picker}
           onValueChange={handleValueChange}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={closePicker}
         />
       )}
     </>
@@ -82,5 +91,5 @@ export function DueDateField({ task, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1 },
-  picker: { alignSelf: 'center' },
+  picker: { alignSelf: 'center', marginHorizontal: -SPACING.lg },
 });

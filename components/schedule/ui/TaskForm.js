@@ -8,7 +8,6 @@ import { SCREEN_MARGIN, SPACING } from '../../../styles/tokens';
 import { ConflictNotice } from '../../treatments/ConflictNotice';
 import { Button, CardList, SwitchRow, Text, TextField } from '../../ui';
 import { CATEGORY_BADGES } from '../categoryBadges';
-import { useTaskForm } from '../hooks/useTaskForm';
 import { ChipScroller } from './ChipScroller';
 import { DueDateField } from './DueDateField';
 import { MonthChips } from './MonthChips';
@@ -24,14 +23,18 @@ function ChipField({ label, children }) {
   );
 }
 
-export function TaskForm(props) {
+export function TaskForm({
+  values,
+  errors,
+  draftTask,
+  isNew,
+  onChange,
+  onChangeCategory,
+  onChangeDueDate,
+  onSave,
+}) {
   const { t } = useTranslation();
   const titleInput = useRef(null);
-  const { values, errors, draftTask, isNew, onChange, onChangeCategory, onSave } = useTaskForm({
-    ...props,
-    // Focusing scrolls the field and its error into view.
-    onInvalid: () => titleInput.current.focus(),
-  });
   const categoryOptions = TASK_CATEGORIES.map((category) => ({
     value: category,
     label: t(`tasks.categories.${category}`),
@@ -42,6 +45,12 @@ export function TaskForm(props) {
     value: treatment,
     label: t(`tasks.treatments.${treatment ?? 'none'}`),
   });
+
+  function handleSave() {
+    // Focusing scrolls the field and its error into view.
+    if (values.title.trim() === '' || errors.title) titleInput.current.focus();
+    onSave();
+  }
 
   return (
     <>
@@ -78,10 +87,7 @@ export function TaskForm(props) {
         />
       </ChipField>
       <CardList>
-        <DueDateField
-          task={draftTask}
-          onChange={(dueDate) => onChange({ dueDate, month: draftTask.month })}
-        />
+        <DueDateField task={draftTask} onChange={onChangeDueDate} />
         {isNew && (
           <SwitchRow
             icon="bell-outline"
@@ -100,7 +106,7 @@ export function TaskForm(props) {
         onChangeText={(notes) => onChange({ notes })}
       />
       <ConflictNotice task={draftTask} />
-      <Button label={t('common.save')} onPress={onSave} />
+      <Button label={t('common.save')} onPress={handleSave} />
     </>
   );
 }

@@ -8,9 +8,10 @@ import { Button, IconBadge, Text } from '../../ui';
 /** A calculated amendment. `firstDay` is the day key of its first application. */
 export function AmendmentRow({ amendment, firstDay, areaM2, onCalculate }) {
   const { t } = useTranslation();
-  const { formatDay, formatMass, formatNumber, formatRate } = useFormatters();
+  const { formatDay, formatMass, formatNumber, formatRate, roundMass } = useFormatters();
   const { productId, nutrient, applicationCount, applicationGramsPerM2 } = amendment;
-  const mass = formatMass(applicationGramsPerM2 * areaM2);
+  const applicationGrams = roundMass(applicationGramsPerM2 * areaM2);
+  const mass = formatMass(applicationGrams);
   const isSplit = applicationCount > 1;
 
   return (
@@ -34,7 +35,7 @@ export function AmendmentRow({ amendment, firstDay, areaM2, onCalculate }) {
         {isSplit && (
           <Text variant="caption" color="secondaryText">
             {t('soil.amendments.split', {
-              mass: formatMass(amendment.totalGramsPerM2 * areaM2),
+              mass: formatMass(applicationGrams * applicationCount),
               count: amendment.intervalMonths,
             })}
           </Text>

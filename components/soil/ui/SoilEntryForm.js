@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NUTRIENTS } from '../../../domain/soil/nutrients';
 import { SPACING } from '../../../styles/tokens';
-import { Button, Screen, ScreenHeader, SectionHeader, Text } from '../../ui';
+import { Button, ErrorText, Screen, ScreenHeader, SectionHeader, Text } from '../../ui';
 import { NutrientFields } from './NutrientFields';
 import { PhFields } from './PhFields';
 
@@ -13,11 +13,7 @@ export function SoilEntryForm({ getFieldProps, error, onSubmit, onBack }) {
   // The field with the error may be scrolled out of view, so the footer repeats it.
   const footer = (
     <>
-      {Boolean(error) && (
-        <Text role="alert" variant="captionStrong" color="danger" isCentered>
-          {error}
-        </Text>
-      )}
+      {Boolean(error) && <ErrorText message={error} variant="captionStrong" isCentered />}
       <Button label={t('soil.entry.submit')} onPress={onSubmit} />
     </>
   );

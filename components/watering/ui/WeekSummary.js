@@ -13,7 +13,7 @@ function LegendItem({ color, label }) {
   return (
     <View style={styles.legendItem}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" style={styles.legendLabel}>
         {label}
       </Text>
     </View>
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   figures: { alignItems: 'baseline', rowGap: 0 },
   target: { flexGrow: 1 },
   legendItem: { marginEnd: SPACING.xs, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendLabel: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
 });

@@ -2,13 +2,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../../stores/AppContext';
 import { MIN_TARGET_SIZE, SPACING } from '../../../styles/tokens';
+import { CREDITS } from '../../settings/credits';
 import { useNow } from '../../shared/hooks/useEnvironment';
+import { useOpenLink } from '../../shared/hooks/useOpenLink';
 import { Tag, Text, Touchable } from '../../ui';
-
-const SOURCE_URL = 'https://open-meteo.com/';
-const LICENCE = { name: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' };
 
 function getAge(minuteCount) {
   const hourCount = Math.floor(minuteCount / 60);
@@ -19,10 +17,10 @@ function getAge(minuteCount) {
 }
 
 function CreditLink({ label, url }) {
-  const { device } = useServices();
+  const openLink = useOpenLink();
 
   return (
-    <Touchable role="link" style={styles.link} onPress={() => device.openUrl(url)}>
+    <Touchable role="link" style={styles.link} onPress={() => openLink(url)}>
       <Text variant="micro" color="secondaryText" style={styles.linkLabel}>
         {label}
       </Text>
@@ -41,13 +39,13 @@ export function ForecastFooter({ forecast }) {
         {forecast.isStale && (
           <Tag icon="clock-alert-outline" tone="warning" label={t('weather.stale')} />
         )}
-        <Text variant="micro" color="secondaryText">
+        <Text variant="micro" color="secondaryText" style={styles.age}>
           {t(`weather.age.${unit}`, { count })}
         </Text>
       </View>
       <View style={styles.group}>
-        <CreditLink label={t('weather.credit')} url={SOURCE_URL} />
-        <CreditLink label={LICENCE.name} url={LICENCE.url} />
+        <CreditLink label={t('weather.credit')} url={CREDITS.weather.url} />
+        <CreditLink label={CREDITS.weather.license.name} url={CREDITS.weather.license.url} />
       </View>
     </View>
   );
@@ -62,6 +60,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  age: { flexShrink: 1 },
   link: {
     flexShrink: 1,
     minHeight: MIN_TARGET_SIZE,

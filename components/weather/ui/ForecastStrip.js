@@ -41,13 +41,12 @@ function ForecastDay({ day, isToday }) {
         {isToday ? t('dates.today') : formatWeekday(day.date, 'short')}
       </Text>
       <Icon size={26} {...SUMMARY_ICONS[summary]} />
-      <Text variant="bodyStrong" color={hasHeat(day) ? 'danger' : 'text'} style={styles.degrees}>
+      <Text variant="bodyStrong" color={hasHeat(day) ? 'danger' : 'text'}>
         {high}
       </Text>
       <Text
         variant={hasFrost(day) ? 'captionStrong' : 'caption'}
         color={hasFrost(day) ? 'info' : 'secondaryText'}
-        style={styles.degrees}
       >
         {low}
       </Text>
@@ -69,6 +68,4 @@ export function ForecastStrip({ forecast }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 1, gap: SPACING.xs },
   day: { flexGrow: 1, alignItems: 'center', gap: 2 },
-  // Keeps the minus sign before the number in right-to-left languages.
-  degrees: { writingDirection: 'ltr' },
 });
