@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { useScanTitle } from '../scan/hooks/useScanTitle';
 import { ScanPhoto } from '../scan/ui/ScanPhoto';
-import { SectionHeader, Text, Touchable } from '../ui';
+import { SectionHeader, Text, Touchable, useIsTextLarge } from '../ui';
 import { useSavedScans } from './hooks/useSavedScans';
 import { useScanDate } from './hooks/useScanDate';
 
@@ -16,6 +16,7 @@ export function RecentScans() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { scans } = useSavedScans({ batchSize: COLUMN_COUNT });
+  const isTextLarge = useIsTextLarge();
   const getScanTitle = useScanTitle();
   const getScanDate = useScanDate();
 
@@ -33,7 +34,7 @@ export function RecentScans() {
         {scans.slice(0, COLUMN_COUNT).map((scan) => (
           <Touchable
             key={scan.id}
-            style={styles.column}
+            style={[styles.column, isTextLarge && styles.wideColumn]}
             onPress={() => navigation.navigate('Result', { scanId: scan.id })}
           >
             <ScanPhoto scan={scan} illustrationWidth={72} style={styles.photo} />
@@ -51,7 +52,13 @@ export function RecentScans() {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -SPACING.xs, flexDirection: 'row' },
-  column: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: SPACING.xs },
+  row: {
+    marginHorizontal: -SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+  },
+  column: { width: '33.33%', paddingHorizontal: SPACING.xs },
+  wideColumn: { width: '50%' },
   photo: { aspectRatio: 1.08, marginBottom: 6, borderRadius: RADIUS.card },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/tokens';
+import { useIsTextLarge } from './fontScale';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
@@ -22,11 +23,13 @@ export function ListRow({
   children,
   ...props
 }) {
+  const isTextLarge = useIsTextLarge();
   const Container = onPress ? Touchable : View;
 
   return (
     <Container onPress={onPress} style={[styles.row, isTopAligned && styles.topAligned]} {...props}>
-      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      {icon && !isTextLarge && <IconBadge icon={icon} tone={tone} />}
+      {leading}
       <View style={styles.text}>
         <Text variant="row">{title}</Text>
         {Boolean(subtitle) && <Text color="secondaryText">{subtitle}</Text>}

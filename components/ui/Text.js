@@ -1,15 +1,10 @@
-import { Text as NativeText, useWindowDimensions } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
+import { MAX_FONT_SCALE } from './fontScale';
 
-export const MAX_FONT_SCALE = 2;
 // Large text is already legible, and would otherwise break inside words.
 const MAX_FONT_SCALES_BY_VARIANT = { display: 1.3, title: 1.3, section: 1.6, micro: 1.2 };
-
-/** The scale of body text, for sizes that grow with it. The system's own reaches 3.6 on iOS. */
-export function useFontScale() {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-}
 
 /** `variant` names a text style in styles/typography.js, and `color` a theme colour. */
 export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...props }) {

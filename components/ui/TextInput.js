@@ -4,8 +4,8 @@ import { TextInput as NativeTextInput, Platform } from 'react-native';
 
 import { createStylesHook, useTheme } from '../../styles/theme';
 import { SPACING } from '../../styles/tokens';
+import { MAX_FONT_SCALE } from './fontScale';
 import { IsInsideSheetContext } from './Sheet';
-import { MAX_FONT_SCALE } from './Text';
 
 /** A controlled input in the theme's type and colours, without a label or a border. */
 export function TextInput({ value, style, onChangeText, ...props }) {

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../styles/tokens';
 import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
-import { Button, ErrorText, Text } from '../../ui';
+import { Button, ErrorText, Text, useIsTextLarge } from '../../ui';
 
 /** Follows an unanswered question. `errorCode` is null after Stop or a restart. */
 export function RetryNotice({ errorCode, disabled, onRetry }) {
   const { t } = useTranslation();
   const getApiErrorMessage = useApiErrorMessage();
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, isTextLarge && styles.stackedNotice]}>
       {errorCode === null ? (
         <Text variant="caption" color="secondaryText" style={styles.message}>
           {t('assistant.unanswered')}
@@ -39,5 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  stackedNotice: { flexDirection: 'column', alignItems: 'flex-end' },
   message: { flexShrink: 1 },
 });

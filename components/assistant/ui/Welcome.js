@@ -14,6 +14,7 @@ import {
   ScannerIllustration,
   SectionLabel,
   Text,
+  useIsTextLarge,
   useScreenContentStyle,
 } from '../../ui';
 import { useSuggestions } from '../hooks/useSuggestions';
@@ -73,6 +74,7 @@ function Suggestions({ isOnline, onAsk }) {
 /** The empty thread. */
 export function Welcome({ hasSuggestions, isOnline, onAsk }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const contentStyle = useScreenContentStyle({ hasFooter: true });
 
   return (
@@ -84,7 +86,7 @@ export function Welcome({ hasSuggestions, isOnline, onAsk }) {
           </Text>
           <Text color="onDarkSecondary">{t('assistant.welcomeMessage')}</Text>
         </View>
-        <ScannerIllustration type="grass" width={84} />
+        {!isTextLarge && <ScannerIllustration type="grass" width={84} />}
       </View>
       {hasSuggestions && <Suggestions isOnline={isOnline} onAsk={onAsk} />}
       <Disclaimer />

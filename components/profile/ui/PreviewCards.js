@@ -2,12 +2,18 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { SelectionMark, Text, Touchable } from '../../ui';
+import { SelectionMark, Text, Touchable, useIsTextLarge } from '../../ui';
+import { OptionList } from './OptionList';
 
-/** Choices side by side. Each option is `{ value, preview, title, subtitle? }`. */
+/** Choices side by side, or listed for large text. An option is `{ value, preview, title, subtitle? }`. */
 export function PreviewCards({ options, selectedValue, onSelect }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
+  if (isTextLarge) {
+    const rowOptions = options.map(({ value, title, subtitle }) => ({ value, title, subtitle }));
+    return <OptionList options={rowOptions} selectedValue={selectedValue} onSelect={onSelect} />;
+  }
   return (
     <View role="radiogroup" style={styles.cards}>
       {options.map(({ value, preview, title, subtitle }) => (

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/tokens';
 import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
-import { Banner, Button, Text, useAnnouncement } from '../../ui';
+import { Banner, Button, PinnedNotice, Text, useAnnouncement } from '../../ui';
 import { OfflineBanner } from './OfflineBanner';
 
 const PHOTO_ERROR_KEYS = { editFailed: 'photos.pickFailed', saveFailed: 'photos.saveFailed' };
@@ -79,7 +79,9 @@ export function CaptureActions({ onAnalyse, onChooseAnotherPhoto, ...status }) {
 
   return (
     <>
-      <CaptureNotice {...status} />
+      <PinnedNotice>
+        <CaptureNotice {...status} />
+      </PinnedNotice>
       {isPhotoUnusable && (
         <Button icon="camera" label={t('scan.anotherPhoto')} onPress={onChooseAnotherPhoto} />
       )}

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SCANNER_COLORS, SPACING } from '../../../styles/tokens';
 import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
-import { Icon, ScannerIllustration, Text } from '../../ui';
+import { Icon, ScannerIllustration, Text, useIsTextLarge } from '../../ui';
 
 /** Says what to photograph for this scanner, and offers the camera and the library. */
 export function ScanTipSheet({ type, onPicked, onClose }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <PhotoSourceSheet title={t(`scan.types.${type}`)} onPicked={onPicked} onClose={onClose}>
       <View style={[styles.tip, { backgroundColor: SCANNER_COLORS[type] }]}>
-        <ScannerIllustration type={type} width={84} />
+        {!isTextLarge && <ScannerIllustration type={type} width={84} />}
         <Text variant="bodyStrong" color="onDark" style={styles.text}>
           {t(`scan.tips.${type}`)}
         </Text>

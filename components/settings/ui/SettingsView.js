@@ -2,8 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '../../../styles/tokens';
 import { PlanSection } from '../../premium/PlanSection';
-import { Button, CardList, ListRow, Screen, ScreenHeader, SectionLabel, SwitchRow } from '../../ui';
-import { PinnedRegenerateOffer } from './PinnedRegenerateOffer';
+import { RegenerateOffer } from '../../schedule/RegenerateOffer';
+import {
+  Button,
+  CardList,
+  ListRow,
+  PinnedNotice,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+  SwitchRow,
+} from '../../ui';
 import { ThemePicker } from './ThemePicker';
 
 const LAWN_ROWS = [
@@ -51,7 +60,13 @@ export function SettingsView({
   return (
     <Screen
       header={<ScreenHeader title={t('settings.title')} onBack={onBack} />}
-      footer={isPlanOutdated && <PinnedRegenerateOffer />}
+      footer={
+        isPlanOutdated && (
+          <PinnedNotice>
+            <RegenerateOffer />
+          </PinnedNotice>
+        )
+      }
     >
       <PlanSection />
 

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useAppStore } from '../../../stores/AppContext';
 import { createStylesHook } from '../../../styles/theme';
-import { Banner } from '../../ui';
+import { Banner, PinnedNotice } from '../../ui';
 import { useOnForeground } from '../hooks/useOnForeground';
 
 /** Reports a failed write until it succeeds, and unreadable files until dismissed. */
@@ -26,28 +26,32 @@ export function StorageNotice({ children }) {
 
   return (
     <View style={styles.container}>
-      <View style={hasNotice && [styles.notices, { paddingTop: insets.top }]}>
-        {hasUnsavedChanges && (
-          <Banner
-            isAnnounced
-            tone="danger"
-            icon="content-save-alert-outline"
-            message={t('storage.writeFailed')}
-            actionLabel={t('common.retry')}
-            onAction={flushWrites}
-          />
-        )}
-        {unreadableNames.length > 0 && (
-          <Banner
-            isAnnounced
-            tone="danger"
-            icon="file-alert-outline"
-            message={t('storage.unreadable', { parts })}
-            actionLabel={t('common.close')}
-            onAction={dismissUnreadableNames}
-          />
-        )}
-      </View>
+      {hasNotice && (
+        <View style={[styles.notices, { paddingTop: insets.top }]}>
+          <PinnedNotice>
+            {hasUnsavedChanges && (
+              <Banner
+                isAnnounced
+                tone="danger"
+                icon="content-save-alert-outline"
+                message={t('storage.writeFailed')}
+                actionLabel={t('common.retry')}
+                onAction={flushWrites}
+              />
+            )}
+            {unreadableNames.length > 0 && (
+              <Banner
+                isAnnounced
+                tone="danger"
+                icon="file-alert-outline"
+                message={t('storage.unreadable', { parts })}
+                actionLabel={t('common.close')}
+                onAction={dismissUnreadableNames}
+              />
+            )}
+          </PinnedNotice>
+        </View>
+      )}
       <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>

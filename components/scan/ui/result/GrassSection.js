@@ -3,13 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../../styles/tokens';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { Card, CardList, IconBadge, ListRow, SectionHeader, Text } from '../../../ui';
+import { Card, CardList, IconBadge, ListRow, SectionHeader, Text, useFontScale } from '../../../ui';
 import { GrassTypeAction } from '../../GrassTypeAction';
 import { AdviceList } from './AdviceList';
 
+// Two cards share a row unless the text is enlarged.
+const MIN_STAT_WIDTH = 130;
+
 function StatCard({ icon, tone, value, label }) {
+  const fontScale = useFontScale();
+
   return (
-    <Card accessible style={styles.stat}>
+    <Card accessible style={[styles.stat, { flexBasis: MIN_STAT_WIDTH * fontScale }]}>
       <IconBadge icon={icon} tone={tone} />
       <View>
         <Text variant="section">{value}</Text>
@@ -61,6 +66,6 @@ export function GrassSection({ result }) {
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', gap: SPACING.md },
-  stat: { flex: 1, padding: 14, gap: SPACING.sm },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  stat: { flexGrow: 1, padding: 14, gap: SPACING.sm },
 });

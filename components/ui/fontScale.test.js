@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { useFontScale } from './Text';
+import { useFontScale } from './fontScale';
 
 it.each([
   [1.3, 1.3],
