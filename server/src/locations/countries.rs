@@ -2,7 +2,7 @@
 
 use std::sync::LazyLock;
 
-use super::create_search_key;
+use super::search_key::create_search_key;
 
 const MIN_NAME_PREFIX_LENGTH: usize = 4;
 /// Search key and country code.

@@ -5,7 +5,8 @@ use std::collections::BTreeSet;
 use anyhow::{Context, bail, ensure};
 use csv::StringRecord;
 
-use super::{create_search_key, postcode};
+use super::postcode;
+use super::search_key::create_search_key;
 
 const CITY_COLUMN_COUNT: usize = 19;
 const POSTCODE_COLUMN_COUNT: usize = 12;

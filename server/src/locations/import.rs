@@ -1,12 +1,13 @@
 use std::fs::File;
 use std::path::Path;
 
-use anyhow::{Context, ensure};
+use anyhow::{Context, anyhow, ensure};
+use csv::{ErrorKind, StringRecord};
 use indicatif::ProgressBar;
 use sqlx::{PgConnection, PgPool};
 
-use super::create_search_key;
 use super::geonames::{Region, Row, SourceLocation, parse_row};
+use super::search_key::create_search_key;
 
 const BATCH_SIZE: usize = 2000;
 /// From this size on, a city is also found by the start of its other names, as in "Münch".
@@ -39,7 +40,7 @@ async fn import_rows(pool: &PgPool, path: &Path, progress: &ProgressBar) -> anyh
     let mut batch = Vec::new();
     let mut row_count = 0;
     for (index, record) in reader.into_records().enumerate() {
-        match parse_row(&record?).with_context(|| format!("row {}", index + 1))? {
+        match read_row(record).with_context(|| format!("row {}", index + 1))? {
             Row::Location(location) => batch.push(location),
             Row::Region(region) => write_region(&mut transaction, region).await?,
             Row::Skipped => continue,
@@ -55,6 +56,17 @@ async fn import_rows(pool: &PgPool, path: &Path, progress: &ProgressBar) -> anyh
     sqlx::query("ANALYZE location_names, regions").execute(&mut *transaction).await?;
     transaction.commit().await?;
     Ok(row_count)
+}
+
+fn read_row(record: csv::Result<StringRecord>) -> anyhow::Result<Row> {
+    let record = record.map_err(|error| match error.kind() {
+        ErrorKind::Utf8 { .. } => anyhow!("expected UTF-8 text; unzip or convert the file first"),
+        ErrorKind::UnequalLengths { expected_len, len, .. } => {
+            anyhow!("found {len} tab-separated columns; the first row has {expected_len}")
+        }
+        _ => error.into(),
+    })?;
+    parse_row(&record)
 }
 
 async fn write_locations(
@@ -123,7 +135,9 @@ impl NameRow<'_> {
 
     fn is_prefix_indexed(&self) -> bool {
         let is_large = self.location.population >= MIN_POPULATION_FOR_ALTERNATE_PREFIXES;
-        !self.location.is_postcode && (self.is_primary_name() || is_large)
+        // Main names are in Latin script, so a name in another script may be the local one.
+        let is_other_script = !self.key.is_ascii();
+        !self.location.is_postcode && (self.is_primary_name() || is_large || is_other_script)
     }
 }
 

@@ -1,10 +1,14 @@
 use super::countries::find_country_codes;
-use super::{create_search_key, postcode};
+use super::postcode;
+use super::regions::find_region_ids;
+use super::search_key::{create_search_key, romanize_search_key};
 
+/// The slash is Brazilian usage: "Campinas/SP".
+const SEPARATORS: [char; 5] = [',', '，', '،', '、', '/'];
 /// The longest region or country that may follow a name without a comma: "New South Wales".
 const MAX_QUALIFIER_WORD_COUNT: usize = 3;
-/// Shorter prefixes match too many names to be useful.
-const MIN_PREFIX_LENGTH: usize = 3;
+/// Three Latin letters, or one Chinese character. Less matches too many names to be useful.
+const MIN_PARTIAL_KEY_BYTES: usize = 3;
 
 /// One reading of what the user typed.
 #[derive(Debug, PartialEq)]
@@ -15,33 +19,71 @@ pub struct SearchTerm {
     pub area: Option<Area>,
 }
 
-/// Where a location must lie: in one of the countries, or in a region with this code or name.
-#[derive(Clone, Debug, PartialEq)]
+/// Where a location must lie. Matching any one field is enough.
+#[derive(Clone, Debug, Default, PartialEq)]
 pub struct Area {
-    pub region_key: Option<String>,
     pub country_codes: Vec<&'static str>,
+    /// The code, or the start of the name, of an imported region.
+    pub region_key: Option<String>,
+    pub region_ids: Vec<&'static str>,
+}
+
+impl Area {
+    fn from_country(country_code: &'static str) -> Self {
+        Self { country_codes: vec![country_code], ..Self::default() }
+    }
+
+    fn from_qualifier(qualifier: &str) -> Option<Self> {
+        let key = Some(create_search_key(qualifier)).filter(|key| !key.is_empty())?;
+        Some(Self {
+            country_codes: find_country_codes(&key),
+            region_ids: find_region_ids(&key),
+            region_key: Some(key),
+        })
+    }
 }
 
 /// Returns the readings of `query`, the strictest first.
 pub fn parse_query(query: &str) -> Vec<SearchTerm> {
-    let mut terms = list_terms(query, None);
-    let splits = list_splits(query);
-    for (name, qualifier) in &splits {
-        terms.extend(list_terms(name, parse_area(qualifier)));
+    let mut terms = list_qualified_terms(query);
+    if let Some((postcode, remainder)) = split_off_postcode(query) {
+        terms.extend(list_terms(&postcode, None));
+        terms.extend(list_qualified_terms(&remainder));
     }
-    // A qualifier that the data does not know, such as "NSW", must not hide the city.
-    for (name, _) in &splits {
+    // A qualifier that the data does not know, such as "Bayern", must not hide the city.
+    let unqualified_terms = list_splits(query)
+        .into_iter()
+        .flat_map(|(name, _)| list_terms(&name, None))
+        .filter(|term| term.search_key.len() >= MIN_PARTIAL_KEY_BYTES)
         // Whole names only, or a misspelled "San Fransisco" would find Santiago.
-        terms.extend(
-            list_terms(name, None).into_iter().map(|term| SearchTerm { is_prefix: false, ..term }),
-        );
+        .map(|term| SearchTerm { is_prefix: false, ..term });
+    terms.extend(unqualified_terms);
+    terms
+}
+
+/// Reads `query` as a name, and then as a name within a region or country.
+fn list_qualified_terms(query: &str) -> Vec<SearchTerm> {
+    let mut terms = list_terms(query, None);
+    for (name, qualifier) in list_splits(query) {
+        terms.extend(list_terms(&name, Area::from_qualifier(&qualifier)));
     }
     terms
 }
 
-/// Splits into a name and a qualifier: at the first comma, or else before the last words.
+/// Splits "Austin, TX 78701" into its words with digits and the others, if it has both.
+fn split_off_postcode(query: &str) -> Option<(String, String)> {
+    let (postcode, remainder): (String, String) = query
+        .split_inclusive(|character: char| {
+            character.is_whitespace() || SEPARATORS.contains(&character)
+        })
+        .partition(|word| word.contains(char::is_numeric));
+    let has_both = !postcode.is_empty() && remainder.contains(char::is_alphabetic);
+    has_both.then_some((postcode, remainder))
+}
+
+/// Splits into a name and a qualifier: at the first separator, or else before the last words.
 fn list_splits(query: &str) -> Vec<(String, String)> {
-    let mut parts = query.split([',', '，', '،', '、']);
+    let mut parts = query.split(SEPARATORS);
     if let (Some(name), Some(qualifier)) = (parts.next(), parts.next()) {
         return vec![(name.to_owned(), qualifier.to_owned())];
     }
@@ -55,18 +97,18 @@ fn list_terms(name: &str, area: Option<Area>) -> Vec<SearchTerm> {
     if search_key.is_empty() {
         return Vec::new();
     }
-    let short_forms =
-        postcode::list_short_forms(&search_key).into_iter().map(|(country_code, search_key)| {
-            let area = Area { region_key: None, country_codes: vec![country_code] };
-            SearchTerm { search_key, is_prefix: false, area: Some(area) }
-        });
-    let is_prefix = search_key.len() >= MIN_PREFIX_LENGTH;
-    [SearchTerm { search_key, is_prefix, area }].into_iter().chain(short_forms).collect()
-}
-
-fn parse_area(qualifier: &str) -> Option<Area> {
-    let key = Some(create_search_key(qualifier)).filter(|key| !key.is_empty())?;
-    Some(Area { country_codes: find_country_codes(&key), region_key: Some(key) })
+    let is_prefix = search_key.len() >= MIN_PARTIAL_KEY_BYTES;
+    let mut terms =
+        vec![SearchTerm { search_key: search_key.clone(), is_prefix, area: area.clone() }];
+    // GeoNames has only the Latin name of many small towns.
+    if let Some(search_key) = romanize_search_key(&search_key) {
+        terms.push(SearchTerm { search_key, is_prefix: false, area });
+    }
+    for (country_code, search_key) in postcode::list_short_forms(&search_key) {
+        let area = Some(Area::from_country(country_code));
+        terms.push(SearchTerm { search_key, is_prefix: false, area });
+    }
+    terms
 }
 
 #[cfg(test)]
@@ -80,10 +122,10 @@ mod tests {
         #![proptest_config(create_proptest_config())]
 
         #[test]
-        fn every_search_key_is_lower_case_ascii(query in any::<String>()) {
+        fn every_search_key_is_alphanumeric(query in any::<String>()) {
             for SearchTerm { search_key, .. } in parse_query(&query) {
                 prop_assert!(!search_key.is_empty());
-                prop_assert!(search_key.bytes().all(|byte| byte.is_ascii_lowercase() || byte.is_ascii_digit()));
+                prop_assert!(search_key.chars().all(char::is_alphanumeric));
             }
         }
 
@@ -98,7 +140,7 @@ mod tests {
             outward_code in "[a-z]{1,2}[0-9][a-z0-9]?",
             inward_code in " ?[0-9][a-z]{2}",
         ) {
-            let area = Area { region_key: None, country_codes: vec!["GB"] };
+            let area = Area::from_country("GB");
             let terms = parse_query(&format!("{outward_code}{inward_code}"));
             let expected_term = SearchTerm { search_key: outward_code, is_prefix: false, area: Some(area) };
             prop_assert!(terms.contains(&expected_term));

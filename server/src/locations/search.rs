@@ -26,15 +26,14 @@ async fn find_rows(
     preferred_country: &str,
 ) -> sqlx::Result<Vec<LocationRow>> {
     let SearchTerm { search_key, is_prefix, area } = term;
-    // "~" sorts after every character of a key.
-    let prefix_end = if is_prefix { format!("{search_key}~") } else { search_key.clone() };
-    let (region_key, country_codes) =
-        area.map_or((None, None), |area| (area.region_key, Some(area.country_codes)));
+    let prefix_end =
+        if is_prefix { format!("{search_key}{}", char::MAX) } else { search_key.clone() };
     sqlx::query_as(include_str!("search.sql"))
         .bind(search_key)
         .bind(prefix_end)
-        .bind(country_codes)
-        .bind(region_key)
+        .bind(area.as_ref().map(|area| &area.country_codes))
+        .bind(area.as_ref().map(|area| &area.region_key))
+        .bind(area.as_ref().map(|area| &area.region_ids))
         .bind(preferred_country)
         .bind(MAX_RESULT_COUNT)
         .fetch_all(pool)

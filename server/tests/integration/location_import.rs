@@ -1,4 +1,7 @@
+use indicatif::ProgressBar;
 use sqlx::PgPool;
+use sward_server::locations;
+use tempfile::NamedTempFile;
 
 use crate::support::{TestApp, build_city_row, import_rows};
 
@@ -48,4 +51,35 @@ async fn a_file_in_another_format_is_refused(pool: PgPool) {
     let error = import_rows(&pool, &["name,lat,lon".to_owned()]).await.unwrap_err();
 
     assert!(format!("{error:#}").contains("found 1 tab-separated columns"));
+}
+
+#[sqlx::test]
+async fn a_file_saved_on_windows_imports_the_same_locations(pool: PgPool) {
+    let row = build_city_row(1, "Salem", "US.OR", 1000);
+    import_rows(&pool, std::slice::from_ref(&row)).await.unwrap();
+
+    let renamed_row = row.replace("Salem", "Salem Heights");
+    import_rows(&pool, &[format!("\u{FEFF}{renamed_row}\r\n\r\n")]).await.unwrap();
+
+    assert_eq!(search(&pool, "salem").await, ["Salem Heights, OR, United States"]);
+}
+
+#[sqlx::test]
+async fn a_file_that_ends_within_a_row_is_refused(pool: PgPool) {
+    let rows = [build_city_row(1, "Salem", "US.OR", 1000), "2\tPortl".to_owned()];
+
+    let error = import_rows(&pool, &rows).await.unwrap_err();
+
+    let expected_cause = "row 2: found 2 tab-separated columns; the first row has 19";
+    assert!(format!("{error:#}").ends_with(expected_cause));
+}
+
+#[sqlx::test]
+async fn a_zip_archive_is_refused_with_the_remedy(pool: PgPool) {
+    let archive = NamedTempFile::new().unwrap();
+    std::fs::write(&archive, b"PK\x03\x04\x14\0\xB5\xFF").unwrap();
+
+    let import = locations::import_file(&pool, archive.path(), &ProgressBar::hidden()).await;
+
+    assert!(format!("{:#}", import.unwrap_err()).contains("unzip"));
 }

@@ -3,6 +3,11 @@ use sqlx::PgPool;
 
 use crate::support::{TestApp, build_city_row, build_postcode_row, import_rows};
 
+async fn spawn_app(pool: &PgPool, rows: &[String]) -> TestApp {
+    import_rows(pool, rows).await.unwrap();
+    TestApp::spawn(pool.clone()).await
+}
+
 async fn spawn_app_with_cities(pool: &PgPool) -> TestApp {
     let cities = [
         build_city_row(1, "São Paulo", "BR.27", 10_000_000),
@@ -16,8 +21,7 @@ async fn spawn_app_with_cities(pool: &PgPool) -> TestApp {
         build_city_row(9, "San Francisco", "US.CA", 800_000),
         build_city_row(10, "Santiago", "CL.12", 4_800_000),
     ];
-    import_rows(pool, &cities).await.unwrap();
-    TestApp::spawn(pool.clone()).await
+    spawn_app(pool, &cities).await
 }
 
 async fn search(app: &TestApp, query: &str) -> Vec<String> {
@@ -41,6 +45,43 @@ async fn a_city_is_found_once_by_any_of_its_names_or_their_start(pool: PgPool) {
     for query in ["München", " MUNICH ", "ミュンヘン", "Münc", "mun"] {
         assert_eq!(search(&app, query).await, ["Munich, Germany"], "{query}");
     }
+}
+
+#[sqlx::test]
+async fn a_name_does_not_match_its_homophone_in_another_script(pool: PgPool) {
+    let cities = [
+        build_city_row(1, "Osaka,大阪", "JP.32", 2_600_000),
+        build_city_row(2, "Durban,ダーバン", "ZA.02", 3_100_000),
+    ];
+
+    assert_eq!(search(&spawn_app(&pool, &cities).await, "大阪").await, ["Osaka, Japan"]);
+}
+
+#[sqlx::test]
+async fn a_small_town_is_found_by_the_start_of_its_name_in_another_script(pool: PgPool) {
+    let app = spawn_app(&pool, &[build_city_row(1, "Zushi,逗子市", "JP.19", 58_000)]).await;
+
+    assert_eq!(search(&app, "逗子").await, ["Zushi, Japan"]);
+}
+
+#[sqlx::test]
+async fn a_town_with_only_a_latin_name_is_found_in_another_script(pool: PgPool) {
+    let app = spawn_app(&pool, &[build_city_row(1, "Tarusa", "RU.25", 9000)]).await;
+
+    assert_eq!(search(&app, "Таруса").await, ["Tarusa, Russia"]);
+}
+
+#[sqlx::test]
+async fn a_towns_main_name_ranks_above_a_larger_citys_former_name(pool: PgPool) {
+    let cities = [
+        build_city_row(1, "Washington,Rome", "US.DC", 600_000),
+        build_city_row(2, "Rome", "US.GA", 36_000),
+    ];
+
+    assert_eq!(
+        search(&spawn_app(&pool, &cities).await, "rome").await[0],
+        "Rome, GA, United States"
+    );
 }
 
 #[sqlx::test]
@@ -79,9 +120,8 @@ async fn a_small_towns_other_name_ranks_below_a_name_that_starts_with_it(pool: P
         build_city_row(1, "Buckeye,Sydney", "US.AZ", 50_000),
         build_city_row(2, "Sydney Mines", "CA.07", 7000),
     ];
-    import_rows(&pool, &cities).await.unwrap();
+    let app = spawn_app(&pool, &cities).await;
 
-    let app = TestApp::spawn(pool).await;
     let labels = app.search_labels(&[("query", "sydney"), ("countryCode", "US")]).await;
 
     assert_eq!(labels, ["Sydney Mines, Canada", "Buckeye, AZ, United States"]);
@@ -97,6 +137,9 @@ async fn a_region_or_country_narrows_the_search(pool: PgPool) {
         ("Portland, ME, US", "Portland, ME, United States"),
         ("Portland, Australia", "Portland, Australia"),
         ("Portland, AU", "Portland, Australia"),
+        ("Portland/ME", "Portland, ME, United States"),
+        ("Portland VIC", "Portland, Australia"),
+        ("Portland, Maine", "Portland, ME, United States"),
     ] {
         assert_eq!(search(&app, query).await, [expected_label], "{query}");
     }
@@ -118,9 +161,9 @@ async fn a_misspelled_name_does_not_match_by_its_first_word(pool: PgPool) {
 #[sqlx::test]
 async fn imported_region_names_are_searched_and_shown(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
-    import_rows(&pool, &["US.ME\tMaine\tMaine\t1".to_owned()]).await.unwrap();
+    import_rows(&pool, &["DE.10\tHolstein\tHolstein\t1".to_owned()]).await.unwrap();
 
-    assert_eq!(search(&app, "portland, maine").await, ["Portland, Maine, United States"]);
+    assert_eq!(search(&app, "neustadt, holstein").await, ["Neustadt, Holstein, Germany"]);
 }
 
 #[sqlx::test]
@@ -145,15 +188,29 @@ async fn a_postcode_is_found_as_people_type_it(pool: PgPool) {
         ("BR", "69945-000", "69945-123"),
         ("RE", "97400 CEDEX", "97400"),
     ];
-    import_rows(&pool, &cases.map(|(country, code, _)| build_postcode_row(country, code)))
-        .await
-        .unwrap();
-    let app = TestApp::spawn(pool).await;
+    let app =
+        spawn_app(&pool, &cases.map(|(country, code, _)| build_postcode_row(country, code))).await;
 
     for (_, stored_code, query) in cases {
         let labels = search(&app, query).await;
         assert!(labels.len() == 1 && labels[0].starts_with(stored_code), "{query}: {labels:?}");
     }
+}
+
+#[sqlx::test]
+async fn a_postcode_beside_a_name_is_preferred_to_the_name(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+    import_rows(&pool, &[build_postcode_row("US", "04101")]).await.unwrap();
+
+    assert_eq!(search(&app, "Portland, ME 04101").await, ["04101 Town, United States"]);
+}
+
+#[sqlx::test]
+async fn an_unknown_postcode_beside_a_name_is_ignored(pool: PgPool) {
+    let app = spawn_app_with_cities(&pool).await;
+
+    assert_eq!(search(&app, "Portland, ME 04101").await, ["Portland, ME, United States"]);
+    assert_eq!(search(&app, "80331 München").await, ["Munich, Germany"]);
 }
 
 #[sqlx::test]
