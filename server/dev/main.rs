@@ -7,6 +7,7 @@ use std::env;
 use std::path::PathBuf;
 use std::process::ExitCode;
 
+use chrono::Utc;
 use clap::{Command, CommandFactory, FromArgMatches, Parser};
 use scenarios::Fakes;
 use sward_fakes::{FakeModel, FakeWeather};
@@ -39,7 +40,7 @@ async fn main() -> ExitCode {
 async fn serve_with_fakes() -> anyhow::Result<()> {
     let fakes = Fakes {
         model: FakeModel::spawn().await,
-        weather: FakeWeather::spawn().await,
+        weather: FakeWeather::spawn(Utc::now).await,
         is_model_fake: env::var_os("MODEL_BASE_URL").is_none(),
         is_weather_fake: env::var_os("WEATHER_BASE_URL").is_none(),
     };

@@ -1,6 +1,7 @@
 use std::net::SocketAddr;
 use std::time::Duration;
 
+use chrono::{DateTime, Utc};
 use clap::{Args, ValueEnum, value_parser};
 use reqwest::Url;
 
@@ -56,7 +57,13 @@ pub struct Config {
 
     #[arg(skip)]
     pub timeouts: Timeouts,
+
+    #[arg(skip = Utc::now as Clock)]
+    pub clock: Clock,
 }
+
+/// Returns the current time. Tests fix it, so that no day ends while they run.
+pub type Clock = fn() -> DateTime<Utc>;
 
 #[derive(Args, Clone)]
 pub struct DatabaseConfig {

@@ -1,11 +1,11 @@
 use std::net::IpAddr;
 use std::time::Duration;
 
-use chrono::{NaiveDate, Utc};
+use chrono::NaiveDate;
 use sha2::{Digest, Sha256};
 use sqlx::PgPool;
 
-use crate::config::Config;
+use crate::config::{Clock, Config};
 use crate::database::try_query;
 use crate::error::ApiError;
 
@@ -17,6 +17,7 @@ pub struct DailyLimit {
     pool: PgPool,
     max_request_count: u32,
     query_timeout: Duration,
+    clock: Clock,
 }
 
 impl DailyLimit {
@@ -25,12 +26,13 @@ impl DailyLimit {
             pool,
             max_request_count: config.daily_request_limit,
             query_timeout: config.timeouts.optional_query,
+            clock: config.clock,
         }
     }
 
     /// Allows the request while the database is down: the limit only bounds abuse.
     pub async fn count_request(&self, client_ip: IpAddr) -> Result<(), ApiError> {
-        let day = Utc::now().date_naive();
+        let day = (self.clock)().date_naive();
         let increment = sqlx::query_scalar::<_, i64>(
             "INSERT INTO request_counters (day, client_hash, request_count) VALUES ($1, $2, 1)
              ON CONFLICT (day, client_hash)
@@ -70,34 +72,46 @@ fn hash_client(day: NaiveDate, client_ip: IpAddr) -> i32 {
 mod tests {
     use super::*;
 
-    fn hash(day: &str, address: &str) -> i32 {
+    fn hash_address(day: &str, address: &str) -> i32 {
         hash_client(day.parse().unwrap(), address.parse().unwrap())
     }
 
     #[test]
     fn addresses_of_one_ipv6_prefix_share_a_hash() {
-        assert_eq!(hash("2026-05-01", "2001:db8:0:1::1"), hash("2026-05-01", "2001:db8:0:1:ff::2"));
+        assert_eq!(
+            hash_address("2026-05-01", "2001:db8:0:1::1"),
+            hash_address("2026-05-01", "2001:db8:0:1:ff::2")
+        );
     }
 
     #[test]
     fn different_ipv6_prefixes_have_different_hashes() {
-        assert_ne!(hash("2026-05-01", "2001:db8:0:1::1"), hash("2026-05-01", "2001:db8:0:2::1"));
+        assert_ne!(
+            hash_address("2026-05-01", "2001:db8:0:1::1"),
+            hash_address("2026-05-01", "2001:db8:0:2::1")
+        );
     }
 
     #[test]
     fn an_ipv4_mapped_address_hashes_as_ipv4() {
-        assert_eq!(hash("2026-05-01", "::ffff:192.0.2.1"), hash("2026-05-01", "192.0.2.1"));
+        assert_eq!(
+            hash_address("2026-05-01", "::ffff:192.0.2.1"),
+            hash_address("2026-05-01", "192.0.2.1")
+        );
     }
 
     #[test]
     fn the_hash_changes_with_the_day() {
-        assert_ne!(hash("2026-05-01", "192.0.2.1"), hash("2026-05-02", "192.0.2.1"));
+        assert_ne!(
+            hash_address("2026-05-01", "192.0.2.1"),
+            hash_address("2026-05-02", "192.0.2.1")
+        );
     }
 
     #[test]
     fn the_hash_has_20_bits() {
         for host in 0..=255 {
-            assert!((0..1 << 20).contains(&hash("2026-05-01", &format!("192.0.2.{host}"))));
+            assert!((0..1 << 20).contains(&hash_address("2026-05-01", &format!("192.0.2.{host}"))));
         }
     }
 }

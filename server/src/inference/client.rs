@@ -52,7 +52,10 @@ impl ModelClient {
             url: append_path(&config.model_base_url, "chat/completions"),
             options: ModelOptions {
                 name: config.model_name.clone(),
-                reasoning_effort: config.model_reasoning_effort.clone(),
+                reasoning_effort: config
+                    .model_reasoning_effort
+                    .clone()
+                    .filter(|effort| !effort.is_empty()),
             },
             timeouts: config.timeouts,
         })

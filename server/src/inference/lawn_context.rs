@@ -1,6 +1,6 @@
 use chrono::{Datelike, NaiveDate};
-use isolang::Language;
 
+use super::language::get_language_name;
 use crate::catalog::{Grass, Range};
 use crate::profile::{ClimateZone, Hemisphere, Profile, Units};
 
@@ -107,9 +107,7 @@ fn describe_herbicide_rule(profile: &Profile) -> String {
 
 fn describe_language_and_units(profile: &Profile) -> String {
     let tag = &profile.language;
-    let primary_subtag = tag.split('-').next().unwrap_or(tag).to_lowercase();
-    let language = Language::from_639_1(&primary_subtag)
-        .map_or("the owner's language", |language| language.to_name());
+    let language = get_language_name(tag).unwrap_or("the owner's language");
     let units = match profile.units {
         Units::Metric => "metric units (mm, m², g/m², °C)",
         Units::Imperial => "imperial units (inches, sq ft, lb per 1,000 sq ft, °F)",

@@ -3,6 +3,7 @@
 mod answer;
 mod client;
 mod completion;
+mod language;
 mod lawn_context;
 mod message;
 mod reasoning;

@@ -13,8 +13,10 @@ use crate::photo::Photo;
 use crate::profile::Profile;
 
 const TASK: &str = "Assess the lawn's health. List only problems that the photo shows. A healthy \
-    lawn has no issues, and grass that is dormant in its normal season is healthy. Prefer mowing, \
-    watering and feeding to pesticides. Give no pesticide rates: the product's label sets them.";
+    lawn has no issues, and grass that is dormant in its normal season is healthy. Drought, grubs \
+    and disease can look alike: unless the cause is plain, start the treatment with a field check \
+    that confirms it. Prefer mowing, watering and feeding to pesticides. Give no pesticide rates: \
+    the product's label sets them.";
 
 static PROMPT: LazyLock<ScanPrompt> =
     LazyLock::new(|| ScanPrompt::new(TASK, AnswerSchema::new::<HealthAnswer>("health")));

@@ -6,7 +6,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::soil_values::{
-    Extractant, NutrientForm, NutrientRating, NutrientUnit, PhMethod, parse_decimal, parse_ph,
+    Extractant, NutrientForm, NutrientRating, NutrientUnit, PhMethod, parse_decimal, parse_index,
+    parse_ph,
 };
 use super::{ScanPrompt, convert_confidence};
 use crate::error::ApiError;
@@ -15,12 +16,16 @@ use crate::photo::Photo;
 use crate::profile::Profile;
 
 const TASK: &str = "Transcribe the soil test kit, strip, meter or laboratory report. Use null for \
-    anything absent or unreadable; never guess or convert. Write numbers with a decimal point \
-    and without grouping marks or units. Buffer pH (BpH, SMP, buffer index, lime index) is not \
-    soil pH. Reference ranges and % saturation are not results. mg/kg is ppm. Ratings: depleted, \
-    deficient, trace, very low and classes A and B are low; adequate, sufficient, optimum and \
-    class C are medium; surplus, very high and classes D to F are high. Never transcribe a \
-    name or an address.";
+    anything absent or unreadable; never guess. Keep the printed units, whatever units the owner \
+    uses. Write numbers with a decimal point and without grouping marks or units. Buffer pH (BpH, \
+    SMP, buffer index, lime index) is not soil pH. Reference ranges, % saturation and recommended \
+    amounts are not results. Nitrogen means nitrate: total and ammonium nitrogen are null. form is \
+    oxide for NO3, P2O5 and K2O, and element for NO3-N, P and K. mg/kg is ppm, and meq/100 g is \
+    cmolPerKg. Give an index only where no concentration is printed. Ratings: depleted, deficient, \
+    trace, very low, below optimum, classes A and B and UK indices 0 and 1 are low; adequate, \
+    sufficient, optimum, class C and UK index 2 are medium; surplus, very high, above optimum, \
+    excessive, classes D to F and UK indices from 3 are high. Never transcribe a name or an \
+    address.";
 
 static PROMPT: LazyLock<ScanPrompt> =
     LazyLock::new(|| ScanPrompt::new(TASK, AnswerSchema::new::<SoilAnswer>("soil")));
@@ -153,7 +158,11 @@ impl NutrientAnswer {
     /// Returns the number if it is readable, or else the rating.
     fn resolve(self) -> (Option<String>, NutrientDetail) {
         let rating = self.detail.rating;
-        match self.number.and_then(|text| parse_decimal(text.as_str())) {
+        let parse_number = match self.detail.unit {
+            Some(NutrientUnit::Index) => parse_index,
+            _ => parse_decimal,
+        };
+        match self.number.and_then(|text| parse_number(text.as_str())) {
             Some(number) => (Some(number.to_string()), self.detail),
             None => (
                 rating.map(|rating| rating.as_str().to_owned()),

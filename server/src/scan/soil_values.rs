@@ -10,10 +10,10 @@ use utoipa::ToSchema;
 
 const PH_RANGE: RangeInclusive<f64> = 3.0..=10.0;
 
-/// Three digits after the separator are refused unless the whole part is 0:
+/// Three digits after the separator are refused unless the whole part is 0 or absent:
 /// "1,200" and "1.200" each mean 1.2 in some countries and 1200 in others.
 static UNAMBIGUOUS_DECIMAL: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"^(?:[0-9]{1,5}(?:[.,][0-9]{1,2})?|0[.,][0-9]{3,4})$")
+    Regex::new(r"^(?:[0-9]{1,5}(?:[.,][0-9]{1,2})?|0?[.,][0-9]{1,4})$")
         .expect("the pattern is valid")
 });
 
@@ -68,6 +68,11 @@ pub fn parse_decimal(text: &str) -> Option<f64> {
     UNAMBIGUOUS_DECIMAL.is_match(text).then(|| text.replace(',', "."))?.parse().ok()
 }
 
+/// British laboratories split potassium index 2 into "2-" and "2+".
+pub fn parse_index(text: &str) -> Option<f64> {
+    parse_decimal(text.trim_end_matches(['-', '−', '+']))
+}
+
 impl NutrientRating {
     pub fn as_str(self) -> &'static str {
         match self {
@@ -97,8 +102,13 @@ mod tests {
     }
 
     #[test]
+    fn the_leading_zero_may_be_absent() {
+        assert_eq!(parse_decimal(".35"), Some(0.35));
+    }
+
+    #[test]
     fn ranges_bounds_and_words_are_not_numbers() {
-        for text in ["6.0-6.5", "<5", "-3", "1e3", "NaN", "12 ppm", ""] {
+        for text in ["6.0-6.5", "<5", "200+", "-3", "1e3", "NaN", "12 ppm", ""] {
             assert_eq!(parse_decimal(text), None, "{text}");
         }
     }

@@ -13,8 +13,9 @@ use crate::photo::Photo;
 use crate::profile::Profile;
 
 const TASK: &str = "Identify the main weed in the photo and say how to control it in this lawn. \
-    Choose from the catalog, or set speciesId to null and name a species outside it. Give no \
-    herbicide rates: the product's label sets them.\nCatalog:";
+    Choose from the catalog, or set speciesId to null and name a species outside it. Say so \
+    where a method fails on this weed, as a pre-emergent does on an established perennial. Give \
+    no herbicide rates: the product's label sets them.\nCatalog:";
 
 static PROMPT: LazyLock<ScanPrompt> = LazyLock::new(|| {
     let mut task = TASK.to_owned();

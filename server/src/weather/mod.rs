@@ -12,7 +12,7 @@ use std::panic::AssertUnwindSafe;
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
-use chrono::{TimeDelta, Utc};
+use chrono::TimeDelta;
 use futures_util::FutureExt;
 use futures_util::future::{BoxFuture, Shared};
 use sqlx::PgPool;
@@ -23,7 +23,7 @@ use report::Report;
 pub use report::WeatherResponse;
 use sources::Sources;
 
-use crate::config::Config;
+use crate::config::{Clock, Config};
 use crate::database::try_query;
 use crate::error::ApiError;
 
@@ -37,6 +37,7 @@ pub struct WeatherService {
     sources: Sources,
     pool: PgPool,
     query_timeout: Duration,
+    clock: Clock,
     pending_reports: Mutex<HashMap<Cell, PendingReport>>,
 }
 
@@ -46,6 +47,7 @@ impl WeatherService {
             sources: Sources::new(config)?,
             pool,
             query_timeout: config.timeouts.optional_query,
+            clock: config.clock,
             pending_reports: Mutex::default(),
         })
     }
@@ -57,7 +59,7 @@ impl WeatherService {
             .entry(cell)
             .or_insert_with(|| self.spawn_load(cell))
             .clone();
-        Ok(pending_report.await?.create_response(Utc::now()))
+        Ok(pending_report.await?.create_response((self.clock)()))
     }
 
     /// A task of its own, so that it outlives a caller that disconnects.
@@ -72,7 +74,7 @@ impl WeatherService {
     }
 
     async fn load_report(&self, cell: Cell) -> Result<Report, ApiError> {
-        let now = Utc::now();
+        let now = (self.clock)();
         let lookup = cache::read_report(&self.pool, cell, now);
         let cached_report = try_query("read weather cache", self.query_timeout, lookup).await;
         let is_cache_available = cached_report.is_some();
@@ -83,7 +85,7 @@ impl WeatherService {
         // A forecast error ends both requests. A feed error ends neither.
         let (forecast, alerts) = tokio::try_join!(
             biased;
-            self.sources.fetch_forecast(cell),
+            self.sources.fetch_forecast(cell, now),
             self.sources.fetch_alerts(cell).map(Ok),
         )?;
         let ttl = if alerts.is_ok() { CACHE_TTL } else { CACHE_TTL_AFTER_FEED_FAILURE };

@@ -1,4 +1,4 @@
-use chrono::Utc;
+use chrono::{DateTime, Utc};
 use reqwest::{Client, StatusCode, Url};
 
 use super::Cell;
@@ -43,7 +43,11 @@ impl Sources {
         })
     }
 
-    pub async fn fetch_forecast(&self, cell: Cell) -> Result<Forecast, ApiError> {
+    pub async fn fetch_forecast(
+        &self,
+        cell: Cell,
+        now: DateTime<Utc>,
+    ) -> Result<Forecast, ApiError> {
         let url = self.forecast_url.clone().ok_or(ApiError::LocationNotCovered)?;
         let request = self.http.get(url).query(&open_meteo::create_query(cell));
         let response =
@@ -52,7 +56,7 @@ impl Sources {
             return Err(open_meteo::parse_refusal(&FORECAST_SERVER.read_body(response).await?));
         }
         let body = FORECAST_SERVER.read_body(FORECAST_SERVER.require_success(response)?).await?;
-        open_meteo::parse_forecast(&body, Utc::now())
+        open_meteo::parse_forecast(&body, now)
     }
 
     pub async fn fetch_alerts(&self, cell: Cell) -> Result<Vec<Alert>, ApiError> {

@@ -1,10 +1,10 @@
-use chrono::{TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use futures_util::future::join_all;
 use sqlx::PgPool;
 use sward_server::config::ClientIpSource;
 use sward_server::database;
 
-use crate::support::{ApiResponse, TestApp, TestForm, create_jpeg};
+use crate::support::{ApiResponse, TestApp, TestForm, create_jpeg, get_test_time};
 
 async fn spawn_limited_app(pool: PgPool, limit: u32, source: ClientIpSource) -> TestApp {
     TestApp::spawn_with(pool, |config| {
@@ -12,6 +12,10 @@ async fn spawn_limited_app(pool: PgPool, limit: u32, source: ClientIpSource) -> 
         config.client_ip_source = source;
     })
     .await
+}
+
+fn get_next_midnight() -> DateTime<Utc> {
+    get_test_time() + TimeDelta::minutes(1)
 }
 
 async fn post_forwarded(app: &TestApp, forwarded_for: &str) -> ApiResponse {
@@ -93,8 +97,21 @@ async fn a_request_that_bypassed_the_proxy_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn the_limit_resets_at_midnight_utc(pool: PgPool) {
+    let app = spawn_limited_app(pool.clone(), 1, ClientIpSource::Peer).await;
+    app.post(TestForm::chat()).await.expect_ok();
+
+    let next_day_app = TestApp::spawn_with(pool, |config| {
+        config.daily_request_limit = 1;
+        config.clock = get_next_midnight;
+    })
+    .await;
+
+    next_day_app.post(TestForm::chat()).await.expect_ok();
+}
+
+#[sqlx::test]
 async fn a_counter_is_deleted_when_its_day_ends(pool: PgPool) {
-    let now = Utc::now();
     spawn_limited_app(pool.clone(), 1, ClientIpSource::Peer)
         .await
         .post(TestForm::chat())
@@ -104,8 +121,8 @@ async fn a_counter_is_deleted_when_its_day_ends(pool: PgPool) {
         sqlx::query_scalar("SELECT count(*) FROM request_counters").fetch_one(&pool).await.unwrap()
     };
 
-    database::delete_expired_rows(&pool, now).await.unwrap();
+    database::delete_expired_rows(&pool, get_test_time()).await.unwrap();
     assert_eq!(count_counters().await, 1);
-    database::delete_expired_rows(&pool, Utc::now() + TimeDelta::days(1)).await.unwrap();
+    database::delete_expired_rows(&pool, get_next_midnight()).await.unwrap();
     assert_eq!(count_counters().await, 0);
 }

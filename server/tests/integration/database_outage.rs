@@ -50,6 +50,7 @@ async fn the_limit_applies_again_once_the_database_is_back(pool: PgPool) {
     proxy.set_open(true);
 
     wait_until(async || app.post(TestForm::chat()).await.status == 429).await;
+    // The test's database cannot be dropped while the app is connected to it.
     proxy.set_open(false);
 }
 

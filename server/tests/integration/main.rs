@@ -9,6 +9,7 @@ mod location_search;
 mod model_faults;
 mod model_requests;
 mod openapi;
+mod phone_forms;
 mod photos;
 mod plan;
 mod privacy;

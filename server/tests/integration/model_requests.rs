@@ -63,6 +63,17 @@ async fn the_configured_reasoning_effort_is_sent(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn an_empty_reasoning_effort_is_not_sent(pool: PgPool) {
+    let app =
+        TestApp::spawn_with(pool, |config| config.model_reasoning_effort = Some(String::new()))
+            .await;
+
+    app.post(TestForm::chat()).await.expect_ok();
+
+    assert_eq!(app.get_model_request().get("reasoning_effort"), None);
+}
+
+#[sqlx::test]
 async fn a_base_url_may_end_in_a_slash(pool: PgPool) {
     let app = TestApp::spawn_with(pool, |config| config.model_base_url.set_path("/v1/")).await;
 

@@ -15,8 +15,8 @@ async fn assert_prompts_contain(pool: PgPool, profile: Value, expected_text: &st
 
 #[sqlx::test]
 async fn prompts_name_the_language(pool: PgPool) {
-    assert_prompts_contain(pool, json!({ "language": "pt-BR" }), "Portuguese (language tag pt-BR)")
-        .await;
+    let expected_text = "Traditional Chinese (language tag zh-Hant)";
+    assert_prompts_contain(pool, json!({ "language": "zh-Hant" }), expected_text).await;
 }
 
 #[sqlx::test]

@@ -52,6 +52,17 @@ async fn a_number_keeps_its_unit_and_printed_rating(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_split_index_is_its_number(pool: PgPool) {
+    let result = scan_soil(pool, |answer| {
+        answer["potassium"]["number"] = json!("2-");
+        answer["potassium"]["unit"] = json!("index");
+    })
+    .await;
+
+    assert_eq!(result["k"], "2");
+}
+
+#[sqlx::test]
 async fn an_unreadable_number_falls_back_to_its_rating(pool: PgPool) {
     let result = scan_soil(pool, |answer| answer["potassium"]["number"] = json!("1,200")).await;
 

@@ -5,14 +5,15 @@ use axum::extract::RawQuery;
 use axum::http::StatusCode;
 use axum::routing::get;
 use axum::{Json, Router};
-use chrono::{TimeDelta, Utc};
+use chrono::{NaiveDate, TimeDelta};
 use futures_util::future::join_all;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use sward_fakes::{WeatherScenario, create_forecast, spawn_server};
+use sward_server::config::Clock;
 use sward_server::database;
 
-use crate::support::{SHORT_TIMEOUT, TestApp};
+use crate::support::{SHORT_TIMEOUT, TestApp, get_test_time};
 
 const PORTLAND: &str = "/weather?lat=45.5&lon=-122.7";
 
@@ -23,12 +24,20 @@ async fn spawn_recording_app(pool: PgPool) -> (TestApp, Arc<Mutex<Vec<String>>>)
     let get_forecast = move |RawQuery(query): RawQuery| async move {
         recorded_queries.lock().unwrap().extend(query);
         tokio::time::sleep(SHORT_TIMEOUT).await;
-        Json(create_forecast(WeatherScenario::Mild, TimeDelta::zero()))
+        Json(create_forecast(WeatherScenario::Mild, get_test_time(), TimeDelta::zero()))
     };
     let origin = spawn_server(Router::new().route("/v1/forecast", get(get_forecast))).await;
     let app =
         TestApp::spawn_with(pool, |config| config.weather_base_url = origin.parse().ok()).await;
     (app, queries)
+}
+
+/// Fills the cache for `path`, and asks a replica with no working forecast server at a later time.
+async fn is_still_cached(pool: &PgPool, path: &str, later_clock: Clock) -> bool {
+    TestApp::spawn(pool.clone()).await.get(path).await.expect_ok();
+    let replica = TestApp::spawn_with(pool.clone(), |config| config.clock = later_clock).await;
+    replica.weather.set_scenario(WeatherScenario::Unavailable);
+    replica.get(path).await.status == 200
 }
 
 fn list_dates(days: &Value) -> Vec<&str> {
@@ -39,11 +48,10 @@ fn list_dates(days: &Value) -> Vec<&str> {
 async fn the_week_before_and_the_week_ahead_meet_at_the_locations_today(pool: PgPool) {
     let app = TestApp::spawn(pool).await;
 
-    // At any hour, at least one of these has another date than UTC.
-    for (lon, offset_hours) in [(180, 12), (-180, -12)] {
+    for (lon, today) in [(180, "2026-05-02"), (-180, "2026-05-01")] {
         let body = app.get(&format!("/weather?lat=0&lon={lon}")).await.expect_ok();
 
-        let today = (Utc::now() + TimeDelta::hours(offset_hours)).date_naive();
+        let today: NaiveDate = today.parse().unwrap();
         let dates: Vec<_> =
             (-7..7).map(|offset| (today + TimeDelta::days(offset)).to_string()).collect();
         assert_eq!(list_dates(&body["pastDays"]), dates[..7]);
@@ -91,22 +99,23 @@ async fn another_replica_answers_from_the_cache(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_expired_forecast_is_fetched_again(pool: PgPool) {
-    let (app, queries) = spawn_recording_app(pool.clone()).await;
-    app.get(PORTLAND).await.expect_ok();
-    let expire = "UPDATE weather_cache SET expires_at = expires_at - interval '15 minutes'";
-    sqlx::query(expire).execute(&pool).await.unwrap();
+async fn a_forecast_is_cached_for_15_minutes(pool: PgPool) {
+    assert!(is_still_cached(&pool, PORTLAND, || get_test_time() + TimeDelta::minutes(14)).await);
+    assert!(!is_still_cached(&pool, PORTLAND, || get_test_time() + TimeDelta::minutes(15)).await);
+}
 
-    app.get(PORTLAND).await.expect_ok();
+#[sqlx::test]
+async fn a_forecast_is_not_cached_past_local_midnight(pool: PgPool) {
+    let greenwich = "/weather?lat=51.5&lon=0";
 
-    assert_eq!(queries.lock().unwrap().len(), 2);
+    assert!(!is_still_cached(&pool, greenwich, || get_test_time() + TimeDelta::minutes(1)).await);
 }
 
 #[sqlx::test]
 async fn an_expired_forecast_is_deleted(pool: PgPool) {
     TestApp::spawn(pool.clone()).await.get(PORTLAND).await.expect_ok();
 
-    database::delete_expired_rows(&pool, Utc::now() + TimeDelta::minutes(15)).await.unwrap();
+    database::delete_expired_rows(&pool, get_test_time() + TimeDelta::minutes(15)).await.unwrap();
 
     assert!(sqlx::query("SELECT FROM weather_cache").fetch_all(&pool).await.unwrap().is_empty());
 }

@@ -5,7 +5,7 @@ use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
 use axum::routing::get;
 use axum::{Json, Router};
-use chrono::{TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
 use strum::VariantArray;
@@ -31,17 +31,22 @@ pub enum WeatherScenario {
 #[derive(Clone)]
 pub struct FakeWeather {
     pub base_url: String,
-    scenario: Arc<Mutex<WeatherScenario>>,
+    state: Arc<WeatherState>,
+}
+
+struct WeatherState {
+    scenario: Mutex<WeatherScenario>,
+    clock: fn() -> DateTime<Utc>,
 }
 
 impl FakeWeather {
-    pub async fn spawn() -> Self {
-        let scenario = Arc::default();
+    pub async fn spawn(clock: fn() -> DateTime<Utc>) -> Self {
+        let state = Arc::new(WeatherState { scenario: Mutex::default(), clock });
         let router = Router::new()
             .route("/v1/forecast", get(get_forecast))
             .route("/alerts", get(get_alerts))
-            .with_state(Arc::clone(&scenario));
-        Self { base_url: spawn_server(router).await, scenario }
+            .with_state(Arc::clone(&state));
+        Self { base_url: spawn_server(router).await, state }
     }
 
     pub fn get_alert_feed_url(&self) -> String {
@@ -49,11 +54,11 @@ impl FakeWeather {
     }
 
     pub fn get_scenario(&self) -> WeatherScenario {
-        *self.scenario.lock().unwrap()
+        *self.state.scenario.lock().unwrap()
     }
 
     pub fn set_scenario(&self, scenario: WeatherScenario) {
-        *self.scenario.lock().unwrap() = scenario;
+        *self.state.scenario.lock().unwrap() = scenario;
     }
 }
 
@@ -63,11 +68,11 @@ struct ForecastQuery {
 }
 
 async fn get_forecast(
-    State(scenario): State<Arc<Mutex<WeatherScenario>>>,
+    State(state): State<Arc<WeatherState>>,
     Query(query): Query<ForecastQuery>,
 ) -> Response {
     let refuse = |status, reason| (status, Json(json!({ "error": true, "reason": reason })));
-    match *scenario.lock().unwrap() {
+    match *state.scenario.lock().unwrap() {
         WeatherScenario::NotCovered => {
             refuse(StatusCode::BAD_REQUEST, "No data is available for this location")
                 .into_response()
@@ -77,13 +82,18 @@ async fn get_forecast(
         }
         scenario => {
             let solar_offset_hours = (query.longitude / 15.0).round() as i64;
-            Json(create_forecast(scenario, TimeDelta::hours(solar_offset_hours))).into_response()
+            let utc_offset = TimeDelta::hours(solar_offset_hours);
+            Json(create_forecast(scenario, (state.clock)(), utc_offset)).into_response()
         }
     }
 }
 
 /// Returns Open-Meteo's body for 7 past days and 7 days from today.
-pub fn create_forecast(scenario: WeatherScenario, utc_offset: TimeDelta) -> Value {
+pub fn create_forecast(
+    scenario: WeatherScenario,
+    now: DateTime<Utc>,
+    utc_offset: TimeDelta,
+) -> Value {
     let mut min_c = [9, 10, 11, 10, 9, 10, 11, 11, 10, 9, 10, 12, 11, 10];
     let mut max_c = [19, 20, 21, 20, 18, 19, 21, 21, 20, 18, 19, 22, 21, 20];
     let mut rain_mm = [0, 0, 4, 0, 0, 0, 0, 0, 0, 6, 3, 0, 0, 0];
@@ -110,8 +120,7 @@ pub fn create_forecast(scenario: WeatherScenario, utc_offset: TimeDelta) -> Valu
         _ => 65,
     });
 
-    let first_date =
-        (Utc::now() + utc_offset).date_naive() - TimeDelta::days(PAST_DAY_COUNT as i64);
+    let first_date = (now + utc_offset).date_naive() - TimeDelta::days(PAST_DAY_COUNT as i64);
     let dates: Vec<_> = first_date.iter_days().take(min_c.len()).collect();
     let hours: Vec<_> = dates
         .iter()
@@ -142,10 +151,10 @@ pub fn create_forecast(scenario: WeatherScenario, utc_offset: TimeDelta) -> Valu
     })
 }
 
-async fn get_alerts(State(scenario): State<Arc<Mutex<WeatherScenario>>>) -> impl IntoResponse {
+async fn get_alerts(State(state): State<Arc<WeatherState>>) -> impl IntoResponse {
     let mut entry = String::new();
-    if *scenario.lock().unwrap() == WeatherScenario::Alert {
-        let expires_at = (Utc::now() + TimeDelta::hours(12)).format("%FT%T+00:00");
+    if *state.scenario.lock().unwrap() == WeatherScenario::Alert {
+        let expires_at = ((state.clock)() + TimeDelta::hours(12)).format("%FT%T+00:00");
         entry = format!(
             "<entry>
                <title>Wind Advisory in effect until tomorrow morning</title>

@@ -43,6 +43,15 @@ fn an_alert_is_hidden_until_it_takes_effect() {
 }
 
 #[test]
+fn an_alert_in_effect_is_shown_before_the_onset_of_its_event() {
+    assert!(is_shown(
+        "<cap:effective>2026-05-01T11:00:00+00:00</cap:effective>
+         <cap:onset>2026-05-02T03:00:00+00:00</cap:onset>
+         <cap:expires>2026-05-02T09:00:00+00:00</cap:expires>"
+    ));
+}
+
+#[test]
 fn an_event_that_outlasts_its_message_is_shown() {
     assert!(is_shown(
         "<cap:expires>2026-05-01T11:00:00+00:00</cap:expires>

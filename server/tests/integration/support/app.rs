@@ -1,18 +1,21 @@
 use std::future::{pending, ready};
+use std::io;
 use std::ops::Deref;
 use std::sync::Arc;
 
 use axum::Json;
+use axum::body::Body;
+use futures_util::{StreamExt, stream};
 use serde_json::Value;
 use sqlx::PgPool;
 use sward_fakes::answers::create_answer;
-use sward_fakes::{FakeModel, FakeWeather, create_completion};
+use sward_fakes::{FakeModel, FakeWeather, create_chunk, create_completion};
 use sward_server::config::{ClientIpSource, Config, DatabaseConfig, LogLevel, Timeouts};
 use sward_server::state::AppState;
 use sward_server::{http, routes};
 use tokio::net::TcpListener;
 
-use super::{ApiClient, LONG_TIMEOUT, wait_until};
+use super::{ApiClient, UNREACHABLE_TIMEOUT, get_test_time, wait_until};
 
 /// The real router and HTTP server in this process, against fakes.
 pub struct TestApp {
@@ -27,7 +30,7 @@ impl TestApp {
     }
 
     pub async fn spawn_with(pool: PgPool, configure: impl FnOnce(&mut Config)) -> Self {
-        let (model, weather) = (FakeModel::spawn().await, FakeWeather::spawn().await);
+        let (model, weather) = (FakeModel::spawn().await, FakeWeather::spawn(get_test_time).await);
         let mut config = build_config(&model, &weather);
         configure(&mut config);
 
@@ -58,6 +61,14 @@ impl TestApp {
             }
         });
         move || weak_token.strong_count() - 1
+    }
+
+    /// Makes the model stream one word and then nothing more.
+    pub fn make_model_stall(&self) {
+        self.model.set_handler(|| {
+            let event = format!("data: {}\n\n", create_chunk(Some("Water"), None));
+            ready(Body::from_stream(stream::iter([io::Result::Ok(event)]).chain(stream::pending())))
+        });
     }
 
     pub async fn wait_for_model_request(&self) {
@@ -109,12 +120,18 @@ fn build_config(model: &FakeModel, weather: &FakeWeather) -> Config {
         daily_request_limit: 1000,
         max_concurrent_model_requests: 256,
         log_level: LogLevel::Info,
-        // A busy machine must not look like an outage.
+        // A busy machine must not look like an outage, nor a timeout like a cancellation.
         timeouts: Timeouts {
-            optional_query: LONG_TIMEOUT,
-            location_search: LONG_TIMEOUT,
-            alert_feed: LONG_TIMEOUT,
-            ..Timeouts::default()
+            request_headers: UNREACHABLE_TIMEOUT,
+            upload: UNREACHABLE_TIMEOUT,
+            model: UNREACHABLE_TIMEOUT,
+            model_stream: UNREACHABLE_TIMEOUT,
+            forecast: UNREACHABLE_TIMEOUT,
+            alert_feed: UNREACHABLE_TIMEOUT,
+            optional_query: UNREACHABLE_TIMEOUT,
+            location_search: UNREACHABLE_TIMEOUT,
+            shutdown: UNREACHABLE_TIMEOUT,
         },
+        clock: get_test_time,
     }
 }

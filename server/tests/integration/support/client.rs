@@ -2,7 +2,7 @@ use std::collections::BTreeMap;
 use std::net::SocketAddr;
 
 use reqwest::multipart::{Form, Part};
-use reqwest::{Client, RequestBuilder};
+use reqwest::{Client, RequestBuilder, Response};
 use serde_json::{Value, json};
 use tokio::io::AsyncWriteExt;
 use tokio::net::TcpStream;
@@ -93,6 +93,15 @@ impl ApiResponse {
     }
 }
 
+/// Returns each event's name and data.
+pub async fn read_events(response: Response) -> Vec<(String, Value)> {
+    let body = response.text().await.unwrap();
+    body.split_terminator("\n\n")
+        .map(|event| event.strip_prefix("event: ").unwrap().split_once("\ndata: ").unwrap())
+        .map(|(name, data)| (name.to_owned(), serde_json::from_str(data).unwrap()))
+        .collect()
+}
+
 pub struct ApiClient {
     pub address: SocketAddr,
     http: Client,
@@ -130,13 +139,8 @@ impl ApiClient {
         self.create_request(form).header("accept", "text/event-stream")
     }
 
-    /// Returns each event's name and data.
     pub async fn stream_events(&self, form: TestForm) -> Vec<(String, Value)> {
-        let body = self.create_stream_request(form).send().await.unwrap().text().await.unwrap();
-        body.split_terminator("\n\n")
-            .map(|event| event.strip_prefix("event: ").unwrap().split_once("\ndata: ").unwrap())
-            .map(|(name, data)| (name.to_owned(), serde_json::from_str(data).unwrap()))
-            .collect()
+        read_events(self.create_stream_request(form).send().await.unwrap()).await
     }
 
     pub async fn search_labels(&self, query: &[(&str, &str)]) -> Vec<String> {

@@ -2,6 +2,7 @@ use std::env;
 use std::ops::Deref;
 use std::process::Stdio;
 
+use chrono::Utc;
 use sqlx::{ConnectOptions, PgPool};
 use sward_fakes::{FakeModel, FakeWeather};
 use tempfile::NamedTempFile;
@@ -31,7 +32,7 @@ pub struct ServerProcess {
 
 impl ServerProcess {
     pub async fn spawn(pool: &PgPool, client_ip_source: &str) -> Self {
-        let (model, weather) = (FakeModel::spawn().await, FakeWeather::spawn().await);
+        let (model, weather) = (FakeModel::spawn().await, FakeWeather::spawn(Utc::now).await);
         let log_file = NamedTempFile::new().unwrap();
         let child = create_command()
             .env("DATABASE_URL", get_database_url(pool))
