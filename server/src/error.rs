@@ -68,7 +68,7 @@ pub struct ErrorResponse {
 impl ApiError {
     /// Converts the error for the client, and logs it if it is not the client's fault.
     pub fn report(self) -> (StatusCode, ErrorResponse) {
-        let (status, code) = self.classify();
+        let (status, code) = self.get_status_and_code();
         let message = self.to_string();
         if status.is_server_error() {
             tracing::warn!("{message}");
@@ -76,7 +76,7 @@ impl ApiError {
         (status, ErrorResponse { code, message })
     }
 
-    fn classify(&self) -> (StatusCode, ErrorCode) {
+    fn get_status_and_code(&self) -> (StatusCode, ErrorCode) {
         use {ErrorCode as Code, StatusCode as Status};
         match self {
             Self::InvalidRequest(_) => (Status::BAD_REQUEST, Code::InvalidRequest),

@@ -6,6 +6,7 @@ use axum::extract::{FromRequest, Multipart, Request};
 use axum::http::StatusCode;
 use garde::Validate;
 use serde::de::DeserializeOwned;
+use serde_json::Value;
 
 use crate::error::ApiError;
 use crate::photo::{self, Photo};
@@ -118,8 +119,10 @@ impl Form {
         };
         let create_error =
             |cause: String| spec.create_error(format!("is invalid: {}", cause.trim()));
-        let value: Option<T> =
+        let json: Value =
             serde_json::from_str(&text).map_err(|error| create_error(error.to_string()))?;
+        let value: Option<T> = serde_path_to_error::deserialize(json)
+            .map_err(|error| create_error(error.to_string()))?;
         value.validate().map_err(|report| create_error(report.to_string()))?;
         Ok(value)
     }

@@ -14,7 +14,7 @@ const NO_HERBICIDES_RULE: &str = "The owner uses no herbicides. Never recommend 
 const UNKNOWN_GRASS_HERBICIDE_RULE: &str = "Any herbicide may injure an unidentified grass. Name \
     no active ingredient, and say to check that the label lists the lawn's grass.";
 
-/// The part of every system prompt that depends on the profile.
+/// The part of an advising prompt that depends on the profile.
 pub fn describe_lawn(profile: &Profile) -> String {
     let lines = [
         Some("The owner's lawn:".to_owned()),
@@ -31,7 +31,8 @@ pub fn describe_lawn(profile: &Profile) -> String {
         profile.hemisphere.map(|hemisphere| format!("Hemisphere: {hemisphere:?}.")),
         profile.local_date.map(|date| describe_date(date, profile)),
         Some(describe_herbicide_rule(profile)),
-        Some(describe_language_and_units(profile)),
+        Some(describe_language(profile)),
+        Some(describe_units(profile.units).to_owned()),
     ];
     lines.into_iter().flatten().collect::<Vec<_>>().join("\n")
 }
@@ -105,12 +106,15 @@ fn describe_herbicide_rule(profile: &Profile) -> String {
     )
 }
 
-fn describe_language_and_units(profile: &Profile) -> String {
+pub fn describe_language(profile: &Profile) -> String {
     let tag = &profile.language;
     let language = get_language_name(tag).unwrap_or("the owner's language");
-    let units = match profile.units {
-        Units::Metric => "metric units (mm, m², g/m², °C)",
-        Units::Imperial => "imperial units (inches, sq ft, lb per 1,000 sq ft, °F)",
-    };
-    format!("Write all text for the owner in {language} (language tag {tag}), with {units}.")
+    format!("Write all text for the owner in {language} (language tag {tag}).")
+}
+
+fn describe_units(units: Units) -> &'static str {
+    match units {
+        Units::Metric => "Use metric units (mm, m², g/m², °C).",
+        Units::Imperial => "Use imperial units (inches, sq ft, lb per 1,000 sq ft, °F).",
+    }
 }

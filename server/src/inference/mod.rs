@@ -11,5 +11,5 @@ mod request_body;
 
 pub use answer::{AnswerSchema, Text, parse_answer};
 pub use client::ModelClient;
-pub use lawn_context::describe_lawn;
+pub use lawn_context::{describe_language, describe_lawn};
 pub use message::{Conversation, Role};

@@ -2,7 +2,7 @@ use std::fs::File;
 use std::path::Path;
 
 use anyhow::{Context, anyhow, ensure};
-use csv::{ErrorKind, StringRecord};
+use csv::{ErrorKind, StringRecord, Trim};
 use indicatif::ProgressBar;
 use sqlx::{PgConnection, PgPool};
 
@@ -30,6 +30,7 @@ async fn import_rows(pool: &PgPool, path: &Path, progress: &ProgressBar) -> anyh
     let reader = csv::ReaderBuilder::new()
         .delimiter(b'\t')
         .has_headers(false)
+        .trim(Trim::Fields)
         // Names hold unbalanced quotes.
         .quoting(false)
         .from_reader(progress.wrap_read(file));

@@ -11,7 +11,7 @@ use utoipa::ToSchema;
 use super::{ScanPrompt, convert_confidence, remove_repeated_species};
 use crate::catalog::{Grass, Range, Season, Species, SpeciesRef};
 use crate::error::ApiError;
-use crate::inference::{AnswerSchema, ModelClient, Text};
+use crate::inference::{AnswerSchema, ModelClient, Text, describe_lawn};
 use crate::photo::Photo;
 use crate::profile::Profile;
 
@@ -103,7 +103,7 @@ pub async fn identify_grass(
     // Decoding overlaps the model's work, but not the upload, which it would slow down.
     let (model_photo, upload_end) = photo.share_bytes();
     let (answer, coverage_pct) = tokio::try_join!(
-        PROMPT.request_answer::<GrassAnswer>(model, model_photo, profile),
+        PROMPT.request_answer::<GrassAnswer>(model, model_photo, describe_lawn(profile)),
         timeout(MAX_DECODE_DELAY, upload_end).then(|_| photo.measure_green_cover_pct()),
     )?;
 

@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 
 use super::{ScanPrompt, convert_confidence};
 use crate::error::ApiError;
-use crate::inference::{AnswerSchema, ModelClient, Text};
+use crate::inference::{AnswerSchema, ModelClient, Text, describe_lawn};
 use crate::photo::Photo;
 use crate::profile::Profile;
 
@@ -95,7 +95,8 @@ pub async fn assess_health(
     photo: Photo,
     profile: &Profile,
 ) -> Result<HealthResult, ApiError> {
-    let mut answer: HealthAnswer = PROMPT.request_answer(model, photo, profile).await?;
+    let mut answer: HealthAnswer =
+        PROMPT.request_answer(model, photo, describe_lawn(profile)).await?;
     answer.issues.sort_by_key(|issue| Reverse(issue.severity));
     Ok(HealthResult {
         confidence: convert_confidence(answer.confidence_pct),

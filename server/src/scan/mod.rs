@@ -17,7 +17,7 @@ use utoipa::ToSchema;
 pub use summary::ScanSummary;
 
 use crate::error::ApiError;
-use crate::inference::{AnswerSchema, Conversation, ModelClient, describe_lawn, parse_answer};
+use crate::inference::{AnswerSchema, Conversation, ModelClient, parse_answer};
 use crate::photo::Photo;
 use crate::profile::Profile;
 
@@ -83,13 +83,13 @@ impl ScanPrompt {
         &self,
         model: &ModelClient,
         photo: Photo,
-        profile: &Profile,
+        profile_context: String,
     ) -> Result<T, ApiError>
     where
         T: DeserializeOwned + Validate<Context = ()>,
     {
         // The profile comes last, so that the model server can cache the common prefix.
-        let system_prompt = format!("{}\n\n{}", self.instructions, describe_lawn(profile));
+        let system_prompt = format!("{}\n\n{profile_context}", self.instructions);
         let conversation = Conversation::new(system_prompt, "Examine this photo.", vec![photo]);
         let content = model.complete_conversation(conversation, Some(&self.schema)).await?;
         // Without a subject the other fields are filler, and need not be valid.

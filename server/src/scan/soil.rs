@@ -11,21 +11,19 @@ use super::soil_values::{
 };
 use super::{ScanPrompt, convert_confidence};
 use crate::error::ApiError;
-use crate::inference::{AnswerSchema, ModelClient, Text};
+use crate::inference::{AnswerSchema, ModelClient, Text, describe_language};
 use crate::photo::Photo;
 use crate::profile::Profile;
 
 const TASK: &str = "Transcribe the soil test kit, strip, meter or laboratory report. Use null for \
-    anything absent or unreadable; never guess. Keep the printed units, whatever units the owner \
-    uses. Write numbers with a decimal point and without grouping marks or units. Buffer pH (BpH, \
-    SMP, buffer index, lime index) is not soil pH. Reference ranges, % saturation and recommended \
-    amounts are not results. Nitrogen means nitrate: total and ammonium nitrogen are null. form is \
-    oxide for NO3, P2O5 and K2O, and element for NO3-N, P and K. mg/kg is ppm, and meq/100 g is \
-    cmolPerKg. Give an index only where no concentration is printed. Ratings: depleted, deficient, \
-    trace, very low, below optimum, classes A and B and UK indices 0 and 1 are low; adequate, \
-    sufficient, optimum, class C and UK index 2 are medium; surplus, very high, above optimum, \
-    excessive, classes D to F and UK indices from 3 are high. Never transcribe a name or an \
-    address.";
+    anything absent or unreadable; never guess or convert. Write numbers with a decimal point \
+    and without grouping marks or units. Buffer pH (BpH, SMP, buffer index, lime index) is not \
+    soil pH. Skip reference ranges, % saturation, total nitrogen and ammonium. A recommended \
+    amount is an amendment, not a result. mg/kg is ppm, and meq/100 g is cmolPerKg. Give an index \
+    only where no concentration is printed. Ratings: depleted, deficient, trace, very low, below \
+    optimum, classes A and B and UK indices 0 and 1 are low; adequate, sufficient, optimum, class \
+    C and UK index 2 are medium; surplus, very high, above optimum, excessive, classes D to F and \
+    UK indices from 3 are high. Never transcribe a name or an address.";
 
 static PROMPT: LazyLock<ScanPrompt> =
     LazyLock::new(|| ScanPrompt::new(TASK, AnswerSchema::new::<SoilAnswer>("soil")));
@@ -115,7 +113,7 @@ struct NutrientDetail {
     /// The rating that the test itself shows.
     #[schema(required)]
     rating: Option<NutrientRating>,
-    /// `oxide` for P2O5 and K2O.
+    /// `oxide` for NO3, P2O5 and K2O; `element` for NO3-N, P and K.
     #[schema(required)]
     form: Option<NutrientForm>,
     #[schema(required)]
@@ -137,7 +135,9 @@ pub async fn read_soil_test(
     photo: Photo,
     profile: &Profile,
 ) -> Result<SoilResult, ApiError> {
-    let answer: SoilAnswer = PROMPT.request_answer(model, photo, profile).await?;
+    // Without the lawn, whose ideal pH and units the model could copy in place of the printed ones.
+    let answer: SoilAnswer =
+        PROMPT.request_answer(model, photo, describe_language(profile)).await?;
     let ph = answer.soil_ph.and_then(|text| parse_ph(text.as_str()));
     let (n, n_detail) = answer.nitrogen.resolve();
     let (p, p_detail) = answer.phosphorus.resolve();

@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use super::{ScanPrompt, convert_confidence, remove_repeated_species};
 use crate::catalog::{LifeCycle, Species, SpeciesRef, Weed, WeedClass};
 use crate::error::ApiError;
-use crate::inference::{AnswerSchema, ModelClient, Text};
+use crate::inference::{AnswerSchema, ModelClient, Text, describe_lawn};
 use crate::photo::Photo;
 use crate::profile::Profile;
 
@@ -95,7 +95,7 @@ pub async fn identify_weed(
     photo: Photo,
     profile: &Profile,
 ) -> Result<WeedResult, ApiError> {
-    let answer: WeedAnswer = PROMPT.request_answer(model, photo, profile).await?;
+    let answer: WeedAnswer = PROMPT.request_answer(model, photo, describe_lawn(profile)).await?;
 
     let (scientific_name, life_cycle) = match answer.species.find_in_catalog() {
         Some(weed) => (weed.names.scientific_name.clone(), Some(weed.life_cycle)),

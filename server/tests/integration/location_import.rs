@@ -5,7 +5,7 @@ use tempfile::NamedTempFile;
 
 use crate::support::{TestApp, build_city_row, import_rows};
 
-async fn search(pool: &PgPool, query: &str) -> Vec<String> {
+async fn find_labels(pool: &PgPool, query: &str) -> Vec<String> {
     TestApp::spawn(pool.clone()).await.search_labels(&[("query", query)]).await
 }
 
@@ -15,7 +15,7 @@ async fn importing_again_replaces_a_location(pool: PgPool) {
 
     import_rows(&pool, &[build_city_row(1, "Oldbury", "US.OR", 1000)]).await.unwrap();
 
-    assert_eq!(search(&pool, "old").await, ["Oldbury, OR, United States"]);
+    assert_eq!(find_labels(&pool, "old").await, ["Oldbury, OR, United States"]);
 }
 
 #[sqlx::test]
@@ -31,7 +31,7 @@ async fn a_feature_that_is_not_a_populated_place_is_skipped(pool: PgPool) {
 
     import_rows(&pool, &[mountain, build_city_row(2, "Hood River", "US.OR", 7000)]).await.unwrap();
 
-    assert_eq!(search(&pool, "hood").await, ["Hood River, OR, United States"]);
+    assert_eq!(find_labels(&pool, "hood").await, ["Hood River, OR, United States"]);
 }
 
 #[sqlx::test]
@@ -43,7 +43,7 @@ async fn an_invalid_row_is_named_and_nothing_is_imported(pool: PgPool) {
     let error = import_rows(&pool, &rows).await.unwrap_err();
 
     assert!(format!("{error:#}").ends_with("row 2501: latitude 91 is out of range"));
-    assert_eq!(search(&pool, "salem").await, [""; 0]);
+    assert_eq!(find_labels(&pool, "salem").await, [""; 0]);
 }
 
 #[sqlx::test]
@@ -61,7 +61,7 @@ async fn a_file_saved_on_windows_imports_the_same_locations(pool: PgPool) {
     let renamed_row = row.replace("Salem", "Salem Heights");
     import_rows(&pool, &[format!("\u{FEFF}{renamed_row}\r\n\r\n")]).await.unwrap();
 
-    assert_eq!(search(&pool, "salem").await, ["Salem Heights, OR, United States"]);
+    assert_eq!(find_labels(&pool, "salem").await, ["Salem Heights, OR, United States"]);
 }
 
 #[sqlx::test]

@@ -24,7 +24,7 @@ async fn spawn_app_with_cities(pool: &PgPool) -> TestApp {
     spawn_app(pool, &cities).await
 }
 
-async fn search(app: &TestApp, query: &str) -> Vec<String> {
+async fn find_labels(app: &TestApp, query: &str) -> Vec<String> {
     app.search_labels(&[("query", query)]).await
 }
 
@@ -43,7 +43,7 @@ async fn a_city_is_found_once_by_any_of_its_names_or_their_start(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
 
     for query in ["München", " MUNICH ", "ミュンヘン", "Münc", "mun"] {
-        assert_eq!(search(&app, query).await, ["Munich, Germany"], "{query}");
+        assert_eq!(find_labels(&app, query).await, ["Munich, Germany"], "{query}");
     }
 }
 
@@ -54,21 +54,21 @@ async fn a_name_does_not_match_its_homophone_in_another_script(pool: PgPool) {
         build_city_row(2, "Durban,ダーバン", "ZA.02", 3_100_000),
     ];
 
-    assert_eq!(search(&spawn_app(&pool, &cities).await, "大阪").await, ["Osaka, Japan"]);
+    assert_eq!(find_labels(&spawn_app(&pool, &cities).await, "大阪").await, ["Osaka, Japan"]);
 }
 
 #[sqlx::test]
 async fn a_small_town_is_found_by_the_start_of_its_name_in_another_script(pool: PgPool) {
     let app = spawn_app(&pool, &[build_city_row(1, "Zushi,逗子市", "JP.19", 58_000)]).await;
 
-    assert_eq!(search(&app, "逗子").await, ["Zushi, Japan"]);
+    assert_eq!(find_labels(&app, "逗子").await, ["Zushi, Japan"]);
 }
 
 #[sqlx::test]
 async fn a_town_with_only_a_latin_name_is_found_in_another_script(pool: PgPool) {
     let app = spawn_app(&pool, &[build_city_row(1, "Tarusa", "RU.25", 9000)]).await;
 
-    assert_eq!(search(&app, "Таруса").await, ["Tarusa, Russia"]);
+    assert_eq!(find_labels(&app, "Таруса").await, ["Tarusa, Russia"]);
 }
 
 #[sqlx::test]
@@ -79,14 +79,14 @@ async fn a_towns_main_name_ranks_above_a_larger_citys_former_name(pool: PgPool) 
     ];
 
     assert_eq!(
-        search(&spawn_app(&pool, &cities).await, "rome").await[0],
+        find_labels(&spawn_app(&pool, &cities).await, "rome").await[0],
         "Rome, GA, United States"
     );
 }
 
 #[sqlx::test]
 async fn namesakes_are_ordered_by_population(pool: PgPool) {
-    let labels = search(&spawn_app_with_cities(&pool).await, "portland").await;
+    let labels = find_labels(&spawn_app_with_cities(&pool).await, "portland").await;
 
     assert_eq!(
         labels,
@@ -108,7 +108,7 @@ async fn the_preferred_country_ranks_first_and_excludes_none(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_whole_name_ranks_above_a_larger_city_that_starts_with_it(pool: PgPool) {
-    let labels = search(&spawn_app_with_cities(&pool).await, "port, ").await;
+    let labels = find_labels(&spawn_app_with_cities(&pool).await, "port, ").await;
 
     let get_rank = |label| labels.iter().position(|other| other == label).unwrap();
     assert!(get_rank("Port, BE, Switzerland") < get_rank("Portland, ME, United States"));
@@ -141,7 +141,7 @@ async fn a_region_or_country_narrows_the_search(pool: PgPool) {
         ("Portland VIC", "Portland, Australia"),
         ("Portland, Maine", "Portland, ME, United States"),
     ] {
-        assert_eq!(search(&app, query).await, [expected_label], "{query}");
+        assert_eq!(find_labels(&app, query).await, [expected_label], "{query}");
     }
 }
 
@@ -149,13 +149,13 @@ async fn a_region_or_country_narrows_the_search(pool: PgPool) {
 async fn an_unknown_region_does_not_hide_the_city(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
 
-    assert_eq!(search(&app, "Munich, Bayern").await, ["Munich, Germany"]);
-    assert_eq!(search(&app, "Munich Bayern").await, ["Munich, Germany"]);
+    assert_eq!(find_labels(&app, "Munich, Bayern").await, ["Munich, Germany"]);
+    assert_eq!(find_labels(&app, "Munich Bayern").await, ["Munich, Germany"]);
 }
 
 #[sqlx::test]
 async fn a_misspelled_name_does_not_match_by_its_first_word(pool: PgPool) {
-    assert_eq!(search(&spawn_app_with_cities(&pool).await, "San Fransisko").await, [""; 0]);
+    assert_eq!(find_labels(&spawn_app_with_cities(&pool).await, "San Fransisko").await, [""; 0]);
 }
 
 #[sqlx::test]
@@ -163,12 +163,12 @@ async fn imported_region_names_are_searched_and_shown(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
     import_rows(&pool, &["DE.10\tHolstein\tHolstein\t1".to_owned()]).await.unwrap();
 
-    assert_eq!(search(&app, "neustadt, holstein").await, ["Neustadt, Holstein, Germany"]);
+    assert_eq!(find_labels(&app, "neustadt, holstein").await, ["Neustadt, Holstein, Germany"]);
 }
 
 #[sqlx::test]
 async fn namesakes_without_region_names_show_their_coordinates(pool: PgPool) {
-    let labels = search(&spawn_app_with_cities(&pool).await, "neustadt").await;
+    let labels = find_labels(&spawn_app_with_cities(&pool).await, "neustadt").await;
 
     assert_eq!(labels, ["Neustadt, Germany (6.0°N 10.0°W)", "Neustadt, Germany (7.0°N 10.0°W)"]);
 }
@@ -192,7 +192,7 @@ async fn a_postcode_is_found_as_people_type_it(pool: PgPool) {
         spawn_app(&pool, &cases.map(|(country, code, _)| build_postcode_row(country, code))).await;
 
     for (_, stored_code, query) in cases {
-        let labels = search(&app, query).await;
+        let labels = find_labels(&app, query).await;
         assert!(labels.len() == 1 && labels[0].starts_with(stored_code), "{query}: {labels:?}");
     }
 }
@@ -202,15 +202,15 @@ async fn a_postcode_beside_a_name_is_preferred_to_the_name(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
     import_rows(&pool, &[build_postcode_row("US", "04101")]).await.unwrap();
 
-    assert_eq!(search(&app, "Portland, ME 04101").await, ["04101 Town, United States"]);
+    assert_eq!(find_labels(&app, "Portland, ME 04101").await, ["04101 Town, United States"]);
 }
 
 #[sqlx::test]
 async fn an_unknown_postcode_beside_a_name_is_ignored(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
 
-    assert_eq!(search(&app, "Portland, ME 04101").await, ["Portland, ME, United States"]);
-    assert_eq!(search(&app, "80331 München").await, ["Munich, Germany"]);
+    assert_eq!(find_labels(&app, "Portland, ME 04101").await, ["Portland, ME, United States"]);
+    assert_eq!(find_labels(&app, "80331 München").await, ["Munich, Germany"]);
 }
 
 #[sqlx::test]
@@ -218,7 +218,7 @@ async fn sql_and_pattern_characters_stay_text(pool: PgPool) {
     let app = spawn_app_with_cities(&pool).await;
 
     for query in ["%%%", "___", "'; DROP TABLE location_names; --", "\0", "\\", " "] {
-        assert_eq!(search(&app, query).await, [""; 0], "{query}");
+        assert_eq!(find_labels(&app, query).await, [""; 0], "{query}");
     }
 }
 

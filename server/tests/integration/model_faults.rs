@@ -45,8 +45,16 @@ async fn a_model_that_hangs_times_out(pool: PgPool) {
     let _ = app.make_model_hang();
 
     app.post(TestForm::scan("weed")).await.expect_error(504, "upstreamTimeout");
-    let streamed_response = ApiResponse::fetch(app.create_stream_request(TestForm::chat())).await;
-    streamed_response.expect_error(504, "upstreamTimeout");
+}
+
+#[sqlx::test]
+async fn a_stream_that_never_starts_times_out(pool: PgPool) {
+    let app = TestApp::spawn_with(pool, |config| config.timeouts.model = SHORT_TIMEOUT).await;
+    let _ = app.make_model_hang();
+
+    let response = ApiResponse::fetch(app.create_stream_request(TestForm::chat())).await;
+
+    response.expect_error(504, "upstreamTimeout");
 }
 
 #[sqlx::test]
@@ -76,8 +84,16 @@ async fn garbage_is_invalid_output(pool: PgPool) {
     app.model.set_handler(|| ready("<html>It works!</html>"));
 
     app.post(TestForm::plan()).await.expect_error(502, "invalidModelOutput");
-    let streamed_response = ApiResponse::fetch(app.create_stream_request(TestForm::chat())).await;
-    streamed_response.expect_error(502, "invalidModelOutput");
+}
+
+#[sqlx::test]
+async fn garbage_in_place_of_a_stream_is_invalid_output(pool: PgPool) {
+    let app = TestApp::spawn(pool).await;
+    app.model.set_handler(|| ready("<html>It works!</html>"));
+
+    let response = ApiResponse::fetch(app.create_stream_request(TestForm::chat())).await;
+
+    response.expect_error(502, "invalidModelOutput");
 }
 
 #[sqlx::test]
@@ -96,7 +112,15 @@ async fn an_answer_without_end_is_cut_off(pool: PgPool) {
     let _ = make_model_repeat(&app, &"a".repeat(20_000), Duration::ZERO);
 
     app.post(TestForm::scan("weed")).await.expect_error(502, "invalidModelOutput");
+}
+
+#[sqlx::test]
+async fn a_stream_without_end_is_cut_off(pool: PgPool) {
+    let app = TestApp::spawn(pool).await;
+    let _ = make_model_repeat(&app, &"a".repeat(20_000), Duration::ZERO);
+
     let (_, last_data) = app.stream_events(TestForm::chat()).await.pop().unwrap();
+
     assert_eq!(last_data["code"], "invalidModelOutput");
 }
 

@@ -20,6 +20,11 @@ async fn prompts_name_the_language(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn prompts_ask_for_the_users_units(pool: PgPool) {
+    assert_prompts_contain(pool, json!({ "units": "imperial" }), "Use imperial units").await;
+}
+
+#[sqlx::test]
 async fn prompts_give_the_grass_facts_in_the_users_units(pool: PgPool) {
     let profile = json!({ "grassType": "tallFescue", "units": "imperial" });
     let expected_text = "Mowing height 2.5-3.5 in. Nitrogen per year 2.0-4.1 lb per 1,000 sq ft.";
@@ -60,4 +65,19 @@ async fn the_tropics_have_no_winter(pool: PgPool) {
     let profile =
         json!({ "climateZone": "tropical", "hemisphere": "north", "localDate": "2026-01-15" });
     assert_prompts_contain(pool, profile, "There is no winter").await;
+}
+
+#[sqlx::test]
+async fn the_soil_prompt_has_only_the_language_of_the_profile(pool: PgPool) {
+    let app = TestApp::spawn(pool).await;
+    let profile = json!({ "grassType": "tallFescue", "units": "imperial", "language": "nb" });
+
+    app.post(TestForm::scan("soil").with_profile(profile)).await.expect_ok();
+
+    let prompt = app.get_system_prompt();
+    let (_, profile_context) = prompt.rsplit_once("\n\n").unwrap();
+    assert_eq!(
+        profile_context,
+        "Write all text for the owner in Norwegian Bokmål (language tag nb)."
+    );
 }

@@ -60,6 +60,19 @@ async fn a_profile_can_carry_no_free_text_into_the_prompt(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_profile_value_that_does_not_parse_is_named_by_its_key(pool: PgPool) {
+    let app = TestApp::spawn(pool).await;
+
+    for (key, value) in
+        [("localDate", json!("10/01/2027")), ("units", json!("feet")), ("areaM2", json!("9,000"))]
+    {
+        let response = app.post(TestForm::chat().with_profile(json!({ key: value }))).await;
+        let message = response.expect_error(400, "invalidRequest");
+        assert!(message.starts_with(&format!("field `profile` is invalid: {key}:")), "{message}");
+    }
+}
+
+#[sqlx::test]
 async fn a_body_that_is_not_multipart_is_refused(pool: PgPool) {
     let request = TestApp::spawn(pool).await.create_empty_request("/chat").json(&json!({}));
 
