@@ -1,4 +1,5 @@
 import failOnConsole from 'jest-fail-on-console';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -20,3 +21,6 @@ setUpTests();
 
 // A warning, such as a missing translation or an update outside act(), fails the test.
 failOnConsole();
+
+// React Native's mock has a font scale of 2, which selects the large-text layouts.
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
