@@ -73,6 +73,10 @@ export function HistoryView({
         key={selectedType}
         testID="history-list"
         data={scans}
+        // A swipeable row is costly to mount, and the defaults mount 21 screens of them.
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         contentContainerStyle={[contentStyle, styles.list]}
         renderItem={({ item }) => (
           <HistoryRow scan={item} onOpen={onOpenScan} onDelete={onDeleteScan} />

@@ -6,6 +6,7 @@ import { useAskAssistant } from '../../assistant/hooks/useAskAssistant';
 import { useIsOnline } from '../../shared/hooks/useEnvironment';
 import { useOverlays } from '../../shared/hooks/useOverlays';
 import { useCrop } from './useCrop';
+import { usePreparedPhoto } from './usePreparedPhoto';
 import { useScanQuotaGuard } from './useScanQuotaGuard';
 import { useScanRequest } from './useScanRequest';
 
@@ -18,9 +19,11 @@ export function useCapture({ initialType, photo }) {
   const askAssistant = useAskAssistant();
   const isOnline = useIsOnline();
   const cropState = useCrop(photo);
+  const getPreparedUri = usePreparedPhoto(photo, cropState.edits);
   const [type, setType] = useState(initialType);
 
   const { isPending, errorCode, startScan, cancelScan } = useScanRequest({
+    getPreparedUri,
     onSuccess(scan) {
       haptics.playSuccess();
       navigation.replace('Result', { scanId: scan.id });
@@ -47,7 +50,7 @@ export function useCapture({ initialType, photo }) {
     isPending,
     errorCode,
     onSelectType: setType,
-    onAnalyse: () => runWithinQuota(() => startScan({ type, photo, edits: cropState.edits })),
+    onAnalyse: () => runWithinQuota(() => startScan(type)),
     onAskAssistant: () => askAssistant({ photoUri: photo.uri, edits: cropState.edits }),
     onCancel: cancelScan,
     onReplacePhoto: (newPhoto) => navigation.setParams({ type, photo: newPhoto }),

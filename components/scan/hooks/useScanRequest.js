@@ -7,16 +7,16 @@ import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
 import { useProfile } from '../../shared/hooks/useProfile';
 import { useQuota } from '../../shared/hooks/useQuota';
 
-const rethrowWithCode = (code) => (cause) => {
+function throwScanError(code, cause) {
   throw Object.assign(new Error(`Scan failed with code ${code}.`, { cause }), { code });
-};
+}
 
 /**
  * Sends a photo for analysis, then stores and counts the scan. `errorCode` is an ApiError's code,
  * `editFailed`, `saveFailed` or null. Cancelling or unmounting drops a late answer.
  */
-export function useScanRequest({ onSuccess, onError }) {
-  const { api, photoEditor, photoFiles } = useServices();
+export function useScanRequest({ getPreparedUri, onSuccess, onError }) {
+  const { api, photoFiles } = useServices();
   const stores = useStores();
   const profile = useProfile();
   const { countScan } = useQuota();
@@ -27,20 +27,16 @@ export function useScanRequest({ onSuccess, onError }) {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function analysePhoto({ type, photo, edits }, signal) {
-    const { uri } = await photoEditor
-      .preparePhoto(photo, edits)
-      .catch(rethrowWithCode('editFailed'));
-    try {
-      const result = await api.scanPhoto({ type, photoUri: uri, profile, signal });
-      const imageFileName = await photoFiles.savePhoto(uri).catch(rethrowWithCode('saveFailed'));
-      return { result, imageFileName };
-    } finally {
-      await photoFiles.deleteTemporaryPhoto(uri);
-    }
+  async function analysePhoto(type, signal) {
+    const photoUri = (await getPreparedUri()) ?? throwScanError('editFailed');
+    const result = await api.scanPhoto({ type, photoUri, profile, signal });
+    const imageFileName = await photoFiles
+      .savePhoto(photoUri)
+      .catch((error) => throwScanError('saveFailed', error));
+    return { result, imageFileName };
   }
 
-  async function startScan(request) {
+  async function startScan(type) {
     if (controllerRef.current) {
       return;
     }
@@ -50,7 +46,7 @@ export function useScanRequest({ onSuccess, onError }) {
     setIsPending(true);
 
     try {
-      const analysis = await analysePhoto(request, signal);
+      const analysis = await analysePhoto(type, signal);
       if (signal.aborted) {
         await photoFiles.deletePhoto(analysis.imageFileName);
         return;
@@ -62,18 +58,18 @@ export function useScanRequest({ onSuccess, onError }) {
       onSuccess(scan);
     } catch (error) {
       if (!signal.aborted) {
-        stopScan();
+        cancelScan();
         setErrorCode(error.code ?? 'serverError');
         onError(error.code);
       }
     }
   }
 
-  function stopScan() {
+  function cancelScan() {
     controllerRef.current?.abort();
     controllerRef.current = null;
     setIsPending(false);
   }
 
-  return { isPending, errorCode, startScan, cancelScan: stopScan };
+  return { isPending, errorCode, startScan, cancelScan };
 }
