@@ -6,7 +6,7 @@ import { getOccurrence } from '../../domain/schedule/occurrences';
 import { useTodayKey } from '../shared/hooks/useEnvironment';
 import { CardList, ListRow, SectionHeader } from '../ui';
 import { useActiveTasks } from './hooks/useActiveTasks';
-import { useUpcomingTasks } from './hooks/useUpcomingTasks';
+import { useAgenda } from './hooks/useAgenda';
 import { TaskList } from './TaskList';
 import { TaskSheet } from './TaskSheet';
 
@@ -19,7 +19,7 @@ export function UpNextSection() {
   const navigation = useNavigation();
   const tasks = useActiveTasks();
   const todayKey = useTodayKey();
-  const upcomingOccurrences = useUpcomingTasks().slice(0, TASK_COUNT);
+  const upcomingOccurrences = useAgenda().slice(0, TASK_COUNT);
   const [pinnedOccurrences, setPinnedOccurrences] = useState(null);
   const [openTaskId, setOpenTaskId] = useState(null);
 

@@ -61,8 +61,3 @@ export const RULES = {
 export function isRoutineTask(task) {
   return task.ruleId !== null && RULES[task.ruleId].isRoutine === true;
 }
-
-/** Resting applies only to a dormant lawn, and the other routines only to a growing one. */
-export function isRoutineOutOfSeason(task, isDormant) {
-  return isRoutineTask(task) && (task.ruleId === 'restLawn') !== isDormant;
-}

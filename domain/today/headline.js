@@ -51,7 +51,7 @@ function chooseWorkForToday(candidates) {
  * `task` for `task`. The other kinds are `water`, `frostToday`, `frostTonight`, `weatherDelay`,
  * `dormant`, `routine` and `nothingDue`.
  *
- * `occurrences` are the schedule's upcoming tasks, most urgent first; `planContext` is
+ * `occurrences` are those of listAgenda; `planContext` is
  * `{ tasks, profile, today }`.
  */
 export function chooseHeadline({ occurrences, planContext, freshForecast, wateringAdvice }) {

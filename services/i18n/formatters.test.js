@@ -49,12 +49,13 @@ it('adds the year to a date in another year', () => {
   expect(dates.formatRelativeDay('2026-04-06', '2027-05-01')).toBe('6 April 2026');
 });
 
-it('rounds a mass so that its multiple agrees with what is shown', () => {
-  const doseGrams = 5_260;
-
-  expect([doseGrams, 2 * imperial.roundMass(doseGrams)].map(imperial.formatMass)).toEqual([
-    '12 lb',
-    '24 lb',
+it.each([
+  [5_260, '12 lb', '24 lb'],
+  [162, '5.7 oz', '11.4 oz'],
+])('shows %d g as %s and twice that as %s', (massGrams, expectedDose, expectedTotal) => {
+  expect([imperial.formatMass(massGrams), imperial.formatMassMultiple(massGrams, 2)]).toEqual([
+    expectedDose,
+    expectedTotal,
   ]);
 });
 

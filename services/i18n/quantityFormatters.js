@@ -8,6 +8,7 @@ import {
   OUNCES_PER_POUND,
 } from '../../domain/units';
 
+const MAX_FRACTION_DIGIT_COUNT = 2;
 const MASS_UNITS = {
   metric: [
     { key: 'units.grams', grams: 1 },
@@ -22,7 +23,11 @@ const MASS_UNITS = {
 /** Keeps two significant digits or more: 0.25, 2.5, 25. */
 function getFractionDigitCount(value) {
   if (value >= 10) return 0;
-  return value >= 1 ? 1 : 2;
+  return value >= 1 ? 1 : MAX_FRACTION_DIGIT_COUNT;
+}
+
+function roundAmount(value) {
+  return Number(value.toFixed(getFractionDigitCount(value)));
 }
 
 /** Formatters that take metric values and return text in the user's units and locale. */
@@ -41,7 +46,7 @@ export function createQuantityFormatters({ t, locale, unitSystem, isRightToLeft 
 
   const formatNumber = (value, maximumFractionDigits = 0) =>
     formatWithOptions(value, { maximumFractionDigits });
-  const formatAmount = (value) => formatNumber(value, getFractionDigitCount(value));
+  const formatAmount = (value) => formatNumber(roundAmount(value), getFractionDigitCount(value));
   const appendDepthUnit = (value) =>
     isImperial ? t('units.inches', { value }) : t('units.mm', { value });
 
@@ -63,12 +68,12 @@ export function createQuantityFormatters({ t, locale, unitSystem, isRightToLeft 
     return t(key, { value: formatAmount(massGrams / grams) });
   }
 
-  /** Returns the mass in grams that formatMass shows, so that a total agrees with its parts. */
-  function roundMass(massGrams) {
-    const { grams } = getMassUnit(massGrams);
-    const value = massGrams / grams;
-    const scale = 10 ** getFractionDigitCount(value);
-    return (Math.round(value * scale) / scale) * grams;
+  /** Multiplies the figure that formatMass shows, so that a total agrees with its parts. */
+  function formatMassMultiple(massGrams, count) {
+    const { key, grams } = getMassUnit(massGrams);
+    return t(key, {
+      value: formatNumber(roundAmount(massGrams / grams) * count, MAX_FRACTION_DIGIT_COUNT),
+    });
   }
 
   function formatTemperature(temperatureC) {
@@ -85,7 +90,7 @@ export function createQuantityFormatters({ t, locale, unitSystem, isRightToLeft 
     formatDepthValue,
     formatRainValue,
     formatMass,
-    roundMass,
+    formatMassMultiple,
     formatTemperature,
     /** The initial text of a number field: no grouping, and never three decimals. */
     formatInputValue: (value, maximumFractionDigits = 2) =>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { chooseHeadline } from '../../../domain/today/headline';
+import { useAgenda } from '../../schedule/hooks/useAgenda';
 import { useTaskText } from '../../schedule/hooks/useTaskText';
-import { useUpcomingTasks } from '../../schedule/hooks/useUpcomingTasks';
 import { usePlanContext } from '../../treatments/hooks/usePlanContext';
 import { useAdviceText } from '../../watering/hooks/useAdviceText';
 import { useForecast } from '../../weather/hooks/useForecast';
@@ -11,7 +11,7 @@ export function useHeadline(wateringAdvice) {
   const { t } = useTranslation();
   const planContext = usePlanContext();
   const { freshForecast } = useForecast();
-  const occurrences = useUpcomingTasks();
+  const occurrences = useAgenda();
   const getTaskText = useTaskText();
   const getAdviceText = useAdviceText();
   const headline = chooseHeadline({ occurrences, planContext, freshForecast, wateringAdvice });

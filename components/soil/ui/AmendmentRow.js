@@ -8,9 +8,9 @@ import { Button, IconBadge, Text } from '../../ui';
 /** A calculated amendment. `firstDay` is the day key of its first application. */
 export function AmendmentRow({ amendment, firstDay, areaM2, onCalculate }) {
   const { t } = useTranslation();
-  const { formatDay, formatMass, formatNumber, formatRate, roundMass } = useFormatters();
+  const { formatDay, formatMass, formatMassMultiple, formatNumber, formatRate } = useFormatters();
   const { productId, nutrient, applicationCount, applicationGramsPerM2 } = amendment;
-  const applicationGrams = roundMass(applicationGramsPerM2 * areaM2);
+  const applicationGrams = applicationGramsPerM2 * areaM2;
   const mass = formatMass(applicationGrams);
   const isSplit = applicationCount > 1;
 
@@ -35,7 +35,7 @@ export function AmendmentRow({ amendment, firstDay, areaM2, onCalculate }) {
         {isSplit && (
           <Text variant="caption" color="secondaryText">
             {t('soil.amendments.split', {
-              mass: formatMass(applicationGrams * applicationCount),
+              mass: formatMassMultiple(applicationGrams, applicationCount),
               count: amendment.intervalMonths,
             })}
           </Text>
