@@ -6,6 +6,7 @@ import { getMonthOfDay } from '../schedule/months';
 import { canSpray } from '../schedule/substitutions';
 import { getCompletionDay } from '../schedule/task';
 import { calculateAmendments, PH_PRODUCT_IDS } from '../soil/amendments';
+import { isAnnualWeed, isPerennialGrass } from '../weeds';
 import { getScanTaskId } from './scanTasks';
 import { findDueDate, isGrowthMonth } from './timing';
 
@@ -22,7 +23,6 @@ import { findDueDate, isGrowthMonth } from './timing';
 const LEAD_DAYS = 2;
 // A sprayed weed or a treated patch shows its response in two to three weeks.
 const FOLLOW_UP_DAYS = 21;
-const ANNUAL_LIFE_CYCLES = ['summerAnnual', 'winterAnnual'];
 
 const ISSUE_ACTIONS = {
   drought: { season: 'any', fields: { category: 'watering' } },
@@ -56,13 +56,10 @@ function planFollowUp(treatmentDay, context) {
   return planStep(step, context, addDaysToDayKey(treatmentDay, FOLLOW_UP_DAYS));
 }
 
-function isSprayAdvisable({ weedClass, lifeCycle }, { profile, today }) {
-  // No selective spray removes a perennial grass from a lawn.
-  const isPerennialGrass = weedClass === 'grassy' && lifeCycle === 'perennial';
+function isSprayAdvisable(weed, { profile, today }) {
   // An annual has died by the time that the next spraying season opens.
-  const isOutOfSeason =
-    ANNUAL_LIFE_CYCLES.includes(lifeCycle) && !isGrowthMonth(profile, getMonthOfDay(today));
-  return canSpray(profile) && !isPerennialGrass && !isOutOfSeason;
+  const isOutOfSeason = isAnnualWeed(weed) && !isGrowthMonth(profile, getMonthOfDay(today));
+  return canSpray(profile) && !isPerennialGrass(weed) && !isOutOfSeason;
 }
 
 function planWeedSteps({ result }, context) {
