@@ -6,7 +6,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use sward_fakes::{WeatherScenario, create_completion};
 
-use crate::support::{ServerProcess, TestForm, create_jpeg, wait_until};
+use crate::support::{ServerProcess, TestApp, TestForm, create_jpeg, wait_until};
 
 const PRIVATE_TEXT: &str = "rosemarylane";
 const CLIENT_IP: &str = "203.0.113.77";
@@ -98,5 +98,20 @@ async fn neither_the_log_nor_the_database_holds_user_data(pool: PgPool) {
     for value in private_values {
         assert!(!log.contains(value), "the log holds {value}:\n{log}");
         assert!(!dump.contains(value), "the database holds {value}");
+    }
+}
+
+#[sqlx::test]
+async fn no_response_may_be_stored_in_a_cache(pool: PgPool) {
+    let app = TestApp::spawn(pool).await;
+
+    for request in [
+        app.create_get_request("/weather?lat=1&lon=1"),
+        app.create_get_request("/locations?query=salem"),
+        app.create_get_request("/unknown"),
+        app.create_request(TestForm::scan("weed")),
+        app.create_stream_request(TestForm::chat()),
+    ] {
+        assert_eq!(request.send().await.unwrap().headers()["cache-control"], "no-store");
     }
 }

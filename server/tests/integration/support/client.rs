@@ -113,11 +113,15 @@ impl ApiClient {
     }
 
     pub async fn get(&self, path: &str) -> ApiResponse {
-        ApiResponse::fetch(self.http.get(self.create_url(path))).await
+        ApiResponse::fetch(self.create_get_request(path)).await
     }
 
     pub async fn post(&self, form: TestForm) -> ApiResponse {
         ApiResponse::fetch(self.create_request(form)).await
+    }
+
+    pub fn create_get_request(&self, path: &str) -> RequestBuilder {
+        self.http.get(self.create_url(path))
     }
 
     pub fn create_empty_request(&self, path: &str) -> RequestBuilder {
@@ -144,7 +148,7 @@ impl ApiClient {
     }
 
     pub async fn search_labels(&self, query: &[(&str, &str)]) -> Vec<String> {
-        let request = self.http.get(self.create_url("/locations")).query(query);
+        let request = self.create_get_request("/locations").query(query);
         let body = ApiResponse::fetch(request).await.expect_ok();
         let locations = body["locations"].as_array().unwrap();
         locations.iter().map(|location| location["label"].as_str().unwrap().to_owned()).collect()
