@@ -10,8 +10,8 @@ import {
   taskSchema,
 } from './task';
 
-export const MAX_TITLE_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_TITLE_LENGTH = 200;
+const MAX_NOTES_LENGTH = 2000;
 
 /** Treatments that a category can have; the first is its default. Other categories have none. */
 export const CATEGORY_TREATMENTS = {

@@ -1,26 +1,12 @@
-import { addMonths } from 'date-fns/addMonths';
-
-import { addDaysToDayKey, parseDayKey, toDayKey } from '../dates';
+import { addDaysToDayKey, parseDayKey } from '../dates';
 import { LIGHT_NITROGEN_GRAMS_PER_M2 } from '../fertilizer/limits';
 import { getMonthOfDay } from '../schedule/months';
 import { canSpray } from '../schedule/substitutions';
-import { getCompletionDay } from '../schedule/task';
-import { calculateAmendments, PH_PRODUCT_IDS } from '../soil/amendments';
 import { isAnnualWeed, isPerennialGrass } from '../weeds';
-import { getScanTaskId } from './scanTasks';
-import { findDueDate, isGrowthMonth } from './timing';
+import { planSoilSteps } from './soilSteps';
+import { planStep } from './step';
+import { isGrowthMonth } from './timing';
 
-/**
- * One dated action that follows from a scan.
- *
- * @typedef {object} Step
- * @property {string} key Unique within the scan, and stable when its values are corrected.
- * @property {string} kind Selects the task's text.
- * @property {'any' | 'mild' | 'growth' | 'renovation' | 'feed'} season
- * @property {object} fields Task fields; `planStep` adds `dueDate`.
- */
-
-const LEAD_DAYS = 2;
 // A sprayed weed or a treated patch shows its response in two to three weeks.
 const FOLLOW_UP_DAYS = 21;
 
@@ -39,17 +25,6 @@ const ISSUE_ACTIONS = {
   },
 };
 const DEFAULT_ISSUE_ACTION = { season: 'any', fields: { category: 'other' } };
-
-/** A completed step keeps its day, so that the later steps stay spaced from it. */
-function planStep(step, context, earliestDay = addDaysToDayKey(context.today, LEAD_DAYS)) {
-  const completedTask = context.completedTasks.find(
-    (task) => task.id === getScanTaskId(task.scanId, step.key),
-  );
-  const dueDate = completedTask
-    ? getCompletionDay(completedTask)
-    : findDueDate(step, earliestDay > context.today ? earliestDay : context.today, context);
-  return { ...step, fields: { ...step.fields, dueDate } };
-}
 
 function planFollowUp(treatmentDay, context) {
   const step = { key: 'followUp', kind: 'followUp', season: 'any', fields: { category: 'other' } };
@@ -85,56 +60,6 @@ function planHealthSteps({ result }, context) {
   return [...steps, planFollowUp(firstTreatmentDay, context)];
 }
 
-// A printed amendment has no calculated dose, so `applicationGramsPerM2` is absent.
-function getAmendmentAction({ productId, applicationGramsPerM2: gramsPerM2 = null }) {
-  const fields = { category: 'fertilizing', amendment: { productId, gramsPerM2 } };
-  if (productId === 'nitrogen') {
-    return {
-      season: 'feed',
-      fields: { ...fields, treatment: 'nitrogen', nitrogenGramsPerM2: gramsPerM2 },
-    };
-  }
-  return { season: PH_PRODUCT_IDS.includes(productId) ? 'mild' : 'growth', fields };
-}
-
-function findLastApplicationDay(productId, tasks) {
-  return tasks
-    .filter((task) => task.amendment?.productId === productId && task.completedAt !== null)
-    .map(getCompletionDay)
-    .sort()
-    .at(-1);
-}
-
-function planApplications(amendment, context) {
-  const { productId, applicationCount, intervalMonths } = amendment;
-  const action = getAmendmentAction(amendment);
-  const steps = [];
-  let previousDay = findLastApplicationDay(productId, context.tasks);
-  for (let applicationNumber = 1; applicationNumber <= applicationCount; applicationNumber += 1) {
-    const key = `${productId}-${applicationNumber}`;
-    const step = { ...action, key, kind: 'applyAmendment', amendment, applicationNumber };
-    const earliestDay =
-      previousDay && toDayKey(addMonths(parseDayKey(previousDay), intervalMonths));
-    steps.push(planStep(step, context, earliestDay));
-    previousDay = steps.at(-1).fields.dueDate;
-  }
-  return steps;
-}
-
-function planSoilSteps({ result }, context) {
-  const printedSteps = result.amendments.map((amendment, index) => {
-    const action = getAmendmentAction(amendment);
-    return planStep(
-      { ...action, key: `printed-${index}`, kind: 'applyPrinted', amendment },
-      context,
-    );
-  });
-  const calculatedSteps = calculateAmendments({ ...context.profile, ...result }).flatMap(
-    (amendment) => planApplications(amendment, context),
-  );
-  return [...printedSteps, ...calculatedSteps];
-}
-
 const STEP_PLANNERS = {
   grass: () => [],
   weed: planWeedSteps,
@@ -145,7 +70,7 @@ const STEP_PLANNERS = {
 /**
  * Returns the steps for `scan`, earliest first, dated around the other `tasks`.
  *
- * @returns {Step[]}
+ * @returns {import('./step').Step[]}
  */
 export function planScanSteps({ scan, tasks, profile, today }) {
   const otherTasks = tasks.filter((task) => task.scanId !== scan.id);

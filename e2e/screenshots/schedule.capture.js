@@ -61,7 +61,9 @@ test('month', async ({ page }) => {
 test('up next', async ({ page }) => {
   await openPlan(page);
   await press(page, translate('tabs.home'), 'tab');
-  await scrollDown(page, 2000);
+  await page
+    .getByText(translate('schedule.upNext'))
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'schedule-up-next');
 });
 

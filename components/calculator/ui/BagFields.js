@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NUTRIENTS } from '../../../domain/soil/nutrients';
+import { useTheme } from '../../../styles/theme';
 import { SPACING } from '../../../styles/tokens';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { NUTRIENT_SYMBOLS } from '../../soil/chemicalNames';
@@ -13,10 +14,11 @@ export function BagFields({ form, errors, isOverFull, unitSystem, onChange }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const fontScale = useFontScale();
+  const { isRightToLeft } = useTheme();
 
   return (
     <>
-      <View style={styles.percents}>
+      <View style={[styles.percents, isRightToLeft && styles.leftToRight]}>
         {NUTRIENTS.map((nutrient) => (
           <TextField
             key={nutrient}
@@ -60,6 +62,8 @@ export function BagFields({ form, errors, isOverFull, unitSystem, onChange }) {
 
 const styles = StyleSheet.create({
   percents: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // A bag prints N-P-K from left to right in every language.
+  leftToRight: { flexDirection: 'row-reverse' },
   percent: { flexGrow: 1 },
   hint: { marginTop: -6, paddingHorizontal: SPACING.xs },
 });

@@ -16,6 +16,7 @@ export function ChipScroller({ options, value, label, isTabList = false, style, 
 
   useEffect(() => {
     if (selectedCenter === undefined) return;
+    // On a phone, layout and scroll offsets both count from the left, also in right-to-left layouts.
     const x = Math.max(0, selectedCenter - windowWidth / 2);
     scrollView.current.scrollTo({ x, animated: hasScrolled.current });
     hasScrolled.current = true;
