@@ -6,6 +6,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserDataFiles } from './browserDataFiles';
 import { createBrowserPhotoFiles } from './browserPhotoFiles';
 import { layoutDirectionStore } from './BrowserFrame';
+import { installScrollFromLeft } from './scrollFromLeft';
 
 // A phone's multiline input grows with its text, and shows no fast refresh badge.
 const PREVIEW_CSS =
@@ -13,6 +14,7 @@ const PREVIEW_CSS =
 
 /** Stand-ins for the services that a browser lacks. */
 export async function createBrowserServices() {
+  installScrollFromLeft();
   // The bottom sheet's input calls this on blur; react-native-web has only its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
   document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_CSS}</style>`);
