@@ -1,6 +1,5 @@
 import { findGrass } from '../catalog';
-
-const ANNUAL_LIFE_CYCLES = ['summerAnnual', 'winterAnnual'];
+import { isAnnualWeed, isPerennialGrass } from '../weeds';
 
 /** Returns the ids of the care tips for a grass result that has none from the model. */
 export function listGrassTipIds({ speciesId, season }) {
@@ -10,13 +9,13 @@ export function listGrassTipIds({ speciesId, season }) {
 }
 
 /** Returns the id of each guidance block for a weed of this class and life cycle. */
-export function getWeedGuidanceIds({ weedClass, lifeCycle }) {
-  const isPerennialGrass = weedClass === 'grassy' && lifeCycle === 'perennial';
+export function getWeedGuidanceIds(weed) {
+  const { weedClass, lifeCycle } = weed;
 
   return {
     manual: weedClass,
-    postEmergent: isPerennialGrass ? 'perennialGrass' : weedClass,
-    preEmergent: ANNUAL_LIFE_CYCLES.includes(lifeCycle) ? lifeCycle : 'other',
+    postEmergent: isPerennialGrass(weed) ? 'perennialGrass' : weedClass,
+    preEmergent: isAnnualWeed(weed) ? lifeCycle : 'other',
     prevention: weedClass === 'sedge' ? 'wetSoil' : 'thinLawn',
   };
 }

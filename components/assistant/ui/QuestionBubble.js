@@ -30,7 +30,7 @@ export const QuestionBubble = memo(function QuestionBubble({ question }) {
             </View>
           )}
           {text !== '' && (
-            <Text selectable color="onDark">
+            <Text selectable color="onDark" style={styles.text}>
               {text}
             </Text>
           )}
@@ -52,6 +52,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   photoBubble: { width: 250 },
   photo: { aspectRatio: 16 / 9 },
   content: { paddingHorizontal: 14, paddingVertical: 10, gap: SPACING.xs },
+  // A question may be typed in a script whose direction is not the app's.
+  text: { writingDirection: 'auto' },
   scan: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   scanTitle: { flexShrink: 1 },
 }));

@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../styles/tokens';
 import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
-import { Button, ErrorText, Text, useIsTextLarge } from '../../ui';
+import { Button, ErrorText, Text } from '../../ui';
 
 /** Follows an unanswered question. `errorCode` is null after Stop or a restart. */
 export function RetryNotice({ errorCode, disabled, onRetry }) {
   const { t } = useTranslation();
   const getApiErrorMessage = useApiErrorMessage();
-  const isTextLarge = useIsTextLarge();
 
   return (
-    <View style={[styles.notice, isTextLarge && styles.stackedNotice]}>
+    <View style={styles.notice}>
       {errorCode === null ? (
         <Text variant="caption" color="secondaryText" style={styles.message}>
           {t('assistant.unanswered')}
@@ -34,12 +33,13 @@ export function RetryNotice({ errorCode, disabled, onRetry }) {
 const styles = StyleSheet.create({
   notice: {
     maxWidth: '88%',
-    marginTop: -SPACING.sm,
+    marginTop: -SPACING.xs,
     alignSelf: 'flex-end',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
   },
-  stackedNotice: { flexDirection: 'column', alignItems: 'flex-end' },
   message: { flexShrink: 1 },
 });

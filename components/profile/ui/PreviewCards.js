@@ -26,7 +26,12 @@ export function PreviewCards({ options, selectedValue, onSelect }) {
         >
           {preview}
           <View style={styles.text}>
-            <Text variant={subtitle ? 'row' : 'captionStrong'} isCentered>
+            <Text
+              variant={subtitle ? 'row' : 'micro'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {title}
             </Text>
             {Boolean(subtitle) && (
@@ -56,5 +61,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.sm,
   },
   selectedCard: { borderColor: colors.primary },
-  text: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: -SPACING.xs },
+  text: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: -SPACING.sm },
 }));

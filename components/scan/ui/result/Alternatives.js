@@ -3,16 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { listSpeciesChoices } from '../../../../domain/scan/alternatives';
 import { SPACING } from '../../../../styles/tokens';
-import { Chip, Row, SectionLabel, useFontScale } from '../../../ui';
+import { Chip, Row, SectionLabel } from '../../../ui';
 import { useSpeciesTitle } from '../../hooks/useSpeciesTitle';
-
-// Two chips share a row unless the text is enlarged.
-const MIN_CHIP_WIDTH = 136;
 
 /** The other species that a grass or weed could be. Renders nothing without any. */
 export function Alternatives({ scan, onChoose }) {
   const { t } = useTranslation();
-  const fontScale = useFontScale();
   const getSpeciesTitle = useSpeciesTitle();
   const choices = listSpeciesChoices(scan);
 
@@ -28,7 +24,7 @@ export function Alternatives({ scan, onChoose }) {
             key={alternative.name}
             label={getSpeciesTitle(scan.type, alternative)}
             isSelected={alternative.isSelected}
-            style={[styles.chip, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
+            style={styles.chip}
             onPress={() => onChoose(alternative)}
           />
         ))}
@@ -39,5 +35,5 @@ export function Alternatives({ scan, onChoose }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  chip: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  chip: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
 });
