@@ -10,12 +10,18 @@ import { Card, Row, Text } from '../../ui';
 
 const MIN_BAR_HEIGHT = 5;
 const MAX_BAR_HEIGHT = 44;
+const MAX_LABEL_LENGTH = 2;
 
 /** `growth` holds 12 values from 0 to 1. */
 export function GrowthCard({ month, growth, phase, completedCount, taskCount }) {
   const { t } = useTranslation();
   const { formatMonth, formatNumber } = useFormatters();
   const styles = useStyles();
+  const narrowNames = MONTHS.map((barMonth) => formatMonth(barMonth, 'narrow'));
+  // Narrow month names are wider than a bar in some languages, such as Thai and Japanese.
+  const labels = narrowNames.every((name) => name.length <= MAX_LABEL_LENGTH)
+    ? narrowNames
+    : MONTHS.map((barMonth) => formatNumber(barMonth));
 
   return (
     <Card style={styles.card}>
@@ -49,7 +55,7 @@ export function GrowthCard({ month, growth, phase, completedCount, taskCount }) 
               variant="micro"
               color={barMonth === month ? 'text' : 'secondaryText'}
             >
-              {formatMonth(barMonth, 'narrow')}
+              {labels[barMonth - 1]}
             </Text>
           </View>
         ))}

@@ -51,9 +51,11 @@ export function NutrientReading({ nutrient, value, unit, level, onEdit }) {
             </Text>
           )}
         </View>
-        {level && <LevelMeter level={level} />}
-        <View style={styles.level}>
-          <Text color={level ? 'text' : 'secondaryText'}>{levelText}</Text>
+        <View style={styles.rating}>
+          {level && <LevelMeter level={level} />}
+          <View style={styles.level}>
+            <Text color={level ? 'text' : 'secondaryText'}>{levelText}</Text>
+          </View>
         </View>
       </View>
     </EditableValue>
@@ -62,7 +64,8 @@ export function NutrientReading({ nutrient, value, unit, level, onEdit }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  name: { flexGrow: 1 },
+  name: { flexGrow: 1, paddingEnd: 6 },
+  rating: { marginStart: 'auto', flexDirection: 'row', alignItems: 'center' },
   level: { minWidth: 70, paddingStart: 6, alignItems: 'flex-end' },
   meter: { flexDirection: 'row', gap: 3 },
   segment: { width: 18, height: 7, borderRadius: RADIUS.pill, backgroundColor: colors.neutralTint },
