@@ -5,12 +5,14 @@ const TRANSLATION_LOADERS = {
   cs: () => require('../../locales/cs.json'),
   da: () => require('../../locales/da.json'),
   de: () => require('../../locales/de.json'),
+  el: () => require('../../locales/el.json'),
   en: () => require('../../locales/en.json'),
   es: () => require('../../locales/es.json'),
   fi: () => require('../../locales/fi.json'),
   fr: () => require('../../locales/fr.json'),
   he: () => require('../../locales/he.json'),
   hi: () => require('../../locales/hi.json'),
+  hr: () => require('../../locales/hr.json'),
   hu: () => require('../../locales/hu.json'),
   id: () => require('../../locales/id.json'),
   it: () => require('../../locales/it.json'),
@@ -29,10 +31,11 @@ const TRANSLATION_LOADERS = {
   th: () => require('../../locales/th.json'),
   tr: () => require('../../locales/tr.json'),
   uk: () => require('../../locales/uk.json'),
+  vi: () => require('../../locales/vi.json'),
   'zh-Hans': () => require('../../locales/zh-Hans.json'),
   'zh-Hant': () => require('../../locales/zh-Hant.json'),
 };
 
 export function loadTranslations(languageTag) {
-  return TRANSLATION_LOADERS[languageTag]?.() ?? {};
+  return TRANSLATION_LOADERS[languageTag]();
 }
