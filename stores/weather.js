@@ -23,6 +23,7 @@ const daySchema = z.object({
 const responseSchema = z.object({
   days: z.array(daySchema),
   pastDays: z.array(daySchema),
+  alerts: z.array(z.string()),
   alertDetails: z.array(
     z.object({
       headline: z.string(),
