@@ -1,5 +1,5 @@
-export const MIN_LONG_EDGE_PX = 300;
-export const MAX_LONG_EDGE_PX = 1600;
+const MIN_LONG_EDGE_PX = 300;
+const MAX_LONG_EDGE_PX = 1600;
 
 export function isPhotoTooSmall({ width, height }) {
   return Math.max(width, height) < MIN_LONG_EDGE_PX;

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable, useIsKeyboardVisible } from '../../components/ui';
-import { useTabBarOffset } from '../../components/ui/insets';
+import { Icon, Text, Touchable, useIsKeyboardVisible, useTabBarOffset } from '../../components/ui';
 import { createStylesHook, useTheme } from '../../styles/theme';
 import {
   FLOATING_SHADOW,

@@ -7,6 +7,12 @@ import { Text } from './Text';
 
 // A longer title does not fit beside the buttons of a small phone at the title size.
 const LONG_TITLE_LENGTH = 13;
+// Chinese, Japanese and Korean characters are twice as wide as Latin ones.
+const WIDE_CHARACTERS = /[\u2e80-\ud7af]/g;
+
+function isTitleLong(title) {
+  return title.length + (title.match(WIDE_CHARACTERS)?.length ?? 0) > LONG_TITLE_LENGTH;
+}
 
 /** `badge` follows the title, and `actions` go at the end of the row. */
 export function ScreenHeader({ title, badge, actions, onBack, onClose }) {
@@ -18,7 +24,7 @@ export function ScreenHeader({ title, badge, actions, onBack, onClose }) {
       <View style={styles.titleRow}>
         <Text
           role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          variant={isTitleLong(title) ? 'section' : 'title'}
           style={styles.title}
         >
           {title}

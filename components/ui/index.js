@@ -12,7 +12,7 @@ export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { LAWN_SCENE, LawnScene } from './illustrations/LawnScene';
 export { ScannerIllustration } from './illustrations/ScannerIllustration';
-export { useBottomInset, useIsKeyboardVisible } from './insets';
+export { useIsKeyboardVisible, useTabBarOffset } from './insets';
 export { ListRow } from './ListRow';
 export { OptionRow } from './OptionRow';
 export { PinnedNotice } from './PinnedNotice';

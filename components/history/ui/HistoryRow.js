@@ -8,7 +8,7 @@ import { createStylesHook, useTheme } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
 import { useScanTitle } from '../../scan/hooks/useScanTitle';
 import { ScanPhoto } from '../../scan/ui/ScanPhoto';
-import { Icon, ListRow, Text, Touchable } from '../../ui';
+import { Icon, ListRow, Text, Touchable, useIsTextLarge } from '../../ui';
 import { useScanDate } from '../hooks/useScanDate';
 
 /** A saved scan. A swipe toward the start edge reveals Delete. */
@@ -16,6 +16,7 @@ export function HistoryRow({ scan, onOpen, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isRightToLeft } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const getScanTitle = useScanTitle();
   const getScanDate = useScanDate();
   const [isSwiped, setIsSwiped] = useState(false);
@@ -58,6 +59,7 @@ export function HistoryRow({ scan, onOpen, onDelete }) {
       <View style={styles.card}>
         <ListRow
           leading={<ScanPhoto scan={scan} illustrationWidth={48} style={styles.photo} />}
+          trailing={isTextLarge ? false : undefined}
           title={getScanTitle(scan)}
           subtitle={t('history.details', {
             type: t(`scan.types.${scan.type}`),

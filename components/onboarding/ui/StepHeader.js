@@ -26,7 +26,13 @@ export function StepHeader({ step, onBack }) {
           trackColor="neutralTint"
         />
       </View>
-      <Text aria-hidden variant="captionStrong" color="secondaryText" style={styles.label}>
+      <Text
+        aria-hidden
+        variant="captionStrong"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
