@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { FormattersContext } from '../components/shared/hooks/useFormatters';
+import { FormattersContext } from '../components/common/hooks/useFormatters';
 import { createI18n } from '../services/i18n/createI18n';
 import { createDateFormatters } from '../services/i18n/dateFormatters';
 import { findLanguage } from '../services/i18n/languages';

@@ -1,6 +1,6 @@
 import { useEntitlementSync } from '../components/premium/hooks/useEntitlementSync';
 import { PaywallHost } from '../components/premium/PaywallHost';
-import { useEnvironmentSync } from '../components/shared/hooks/useEnvironmentSync';
+import { useEnvironmentSync } from '../components/common/hooks/useEnvironmentSync';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 

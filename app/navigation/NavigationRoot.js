@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { OverlayHost } from '../../components/shared/ui/OverlayHost';
-import { StorageNotice } from '../../components/shared/ui/StorageNotice';
+import { OverlayHost } from '../../components/common/ui/OverlayHost';
+import { StorageNotice } from '../../components/common/ui/StorageNotice';
 import { SheetHost } from '../../components/ui/SheetHost';
 import { useTheme } from '../../styles/theme';
 

@@ -1,5 +1,5 @@
 import { AboutView } from '../../components/settings/ui/AboutView';
-import { useOpenLink } from '../../components/shared/hooks/useOpenLink';
+import { useOpenLink } from '../../components/common/hooks/useOpenLink';
 import { useServices } from '../../stores/AppContext';
 
 export function AboutScreen({ navigation }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateProfile } from '../shared/hooks/useProfile';
+import { useUpdateProfile } from '../common/hooks/useProfile';
 import { Button, DoubleTapGuard, EmptyState, Screen } from '../ui';
 import { StepHeader } from './ui/StepHeader';
 

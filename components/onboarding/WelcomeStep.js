@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findLanguage } from '../../services/i18n/languages';
 import { SPACING } from '../../styles/tokens';
-import { useProfile } from '../shared/hooks/useProfile';
+import { useProfile } from '../common/hooks/useProfile';
 import { Button, HeroScreen, LawnScene, ListRow, Text } from '../ui';
 import { STEPS } from './steps';
 

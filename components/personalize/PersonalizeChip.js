@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../styles/tokens';
-import { useOverlays } from '../shared/hooks/useOverlays';
-import { useIsPremium } from '../shared/hooks/useQuota';
+import { useOverlays } from '../common/hooks/useOverlays';
+import { useIsPremium } from '../common/hooks/useQuota';
 import { Tag, Touchable } from '../ui';
 
 /** Opens Personalize, through the paywall for a free user. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useServices, useStores } from '../../stores/AppContext';
-import { useIsPremium } from '../shared/hooks/useQuota';
+import { useIsPremium } from '../common/hooks/useQuota';
 import { Button, Sheet } from '../ui';
 import { useOffers } from './hooks/useOffers';
 import { usePurchase } from './hooks/usePurchase';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SUBSCRIPTIONS_URL } from '../../services/billing/subscriptionsUrl';
 import { useAppStore } from '../../stores/AppContext';
-import { useFormatters } from '../shared/hooks/useFormatters';
-import { useOpenLink } from '../shared/hooks/useOpenLink';
-import { useOverlays } from '../shared/hooks/useOverlays';
-import { useIsPremium } from '../shared/hooks/useQuota';
+import { useFormatters } from '../common/hooks/useFormatters';
+import { useOpenLink } from '../common/hooks/useOpenLink';
+import { useOverlays } from '../common/hooks/useOverlays';
+import { useIsPremium } from '../common/hooks/useQuota';
 import { CardList, Icon, ListRow } from '../ui';
 
 /** The Settings card that shows the user's plan. */

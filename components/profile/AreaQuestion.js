@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { convertAreaToMetric } from '../../domain/units';
-import { useFormatters } from '../shared/hooks/useFormatters';
-import { useProfile } from '../shared/hooks/useProfile';
+import { useFormatters } from '../common/hooks/useFormatters';
+import { useProfile } from '../common/hooks/useProfile';
 import { SectionLabel, TextField } from '../ui';
 import { useAreaForm } from './hooks/useAreaForm';
 import { OptionList } from './ui/OptionList';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { suggestClimateZone } from '../../domain/climate/climateZone';
 import { CLIMATE_ZONES } from '../../domain/profile';
 import { SPACING } from '../../styles/tokens';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
 import { Row, SectionLabel, Tag } from '../ui';
 import { HemisphereOptions } from './HemisphereQuestion';
 import { OptionList } from './ui/OptionList';

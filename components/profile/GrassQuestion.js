@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { groupGrassesByLikelihood } from '../../domain/climate/likelyGrasses';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
-import { useSpeciesNames } from '../shared/hooks/useSpeciesNames';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
+import { useSpeciesNames } from '../common/hooks/useSpeciesNames';
 import { SectionLabel } from '../ui';
 import { GrassSwatch } from './ui/GrassSwatch';
 import { OptionList } from './ui/OptionList';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { HEMISPHERES } from '../../domain/profile';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
 import { OptionList } from './ui/OptionList';
 import { QuestionLayout } from './ui/QuestionLayout';
 

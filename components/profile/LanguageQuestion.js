@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { findLanguage, LANGUAGES } from '../../services/i18n/languages';
-import { useProfile } from '../shared/hooks/useProfile';
+import { useProfile } from '../common/hooks/useProfile';
 import { useChangeLanguage } from './hooks/useChangeLanguage';
 import { OptionList } from './ui/OptionList';
 import { QuestionLayout } from './ui/QuestionLayout';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { UNIT_SYSTEMS } from '../../domain/profile';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
 import { PreviewCards } from './ui/PreviewCards';
 import { QuestionLayout } from './ui/QuestionLayout';
 import { UnitsPreview } from './ui/UnitsPreview';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findGrass } from '../../domain/catalog';
 import { RegenerateOffer } from '../schedule/RegenerateOffer';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
 import { Banner, Button } from '../ui';
 
 /** Makes a scanned grass the lawn's grass, then offers to regenerate the plan. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../shared/hooks/useOverlays';
+import { useOverlays } from '../common/hooks/useOverlays';
 import { Sheet } from '../ui';
 import { useTaskForm } from './hooks/useTaskForm';
 import { TaskForm } from './ui/TaskForm';

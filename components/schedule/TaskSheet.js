@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { getTaskTarget } from '../../domain/fertilizer/application';
 import { useAppStore } from '../../stores/AppContext';
-import { useHerbicideDetector } from '../shared/hooks/useHerbicideDetector';
+import { useHerbicideDetector } from '../common/hooks/useHerbicideDetector';
 import { Sheet } from '../ui';
 import { useReminderToggle } from './hooks/useReminderToggle';
 import { useTaskActions } from './hooks/useTaskActions';

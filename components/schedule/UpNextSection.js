@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOccurrence } from '../../domain/schedule/occurrences';
-import { useTodayKey } from '../shared/hooks/useEnvironment';
+import { useTodayKey } from '../common/hooks/useEnvironment';
 import { CardList, ListRow, SectionHeader } from '../ui';
 import { useActiveTasks } from './hooks/useActiveTasks';
 import { useAgenda } from './hooks/useAgenda';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../shared/hooks/useFormatters';
+import { useFormatters } from '../common/hooks/useFormatters';
 import { Banner, CardList, SectionHeader } from '../ui';
 import { useSoilResult } from './hooks/useSoilResult';
 import { SoilValueSheet } from './SoilValueSheet';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../shared/hooks/useOverlays';
+import { useOverlays } from '../common/hooks/useOverlays';
 import { Button, Sheet } from '../ui';
 import { useSoilForm } from './hooks/useSoilForm';
 import { NutrientFields } from './ui/NutrientFields';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../stores/AppContext';
 import { useReminderToggle } from '../schedule/hooks/useReminderToggle';
-import { useOverlays } from '../shared/hooks/useOverlays';
+import { useOverlays } from '../common/hooks/useOverlays';
 import { Banner, Button } from '../ui';
 import { useScanProposals } from './hooks/useScanProposals';
 import { ProposalSheet } from './ProposalSheet';

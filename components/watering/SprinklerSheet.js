@@ -5,7 +5,7 @@ import {
   CONTAINER_DEPTH_RANGES,
   convertDepthToMm,
 } from '../../domain/watering/sprinkler';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
 import { CardList, ListRow } from '../ui';
 import { DepthSheet } from './ui/DepthSheet';
 

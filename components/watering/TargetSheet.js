@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { convertToQuarterInches } from '../../domain/units';
 import { convertTargetToMm, TARGET_RANGES } from '../../domain/watering/target';
 import { LEVEL_AMOUNTS_MM } from '../../domain/watering/waterLog';
-import { useFormatters } from '../shared/hooks/useFormatters';
-import { useProfile, useUpdateProfile } from '../shared/hooks/useProfile';
+import { useFormatters } from '../common/hooks/useFormatters';
+import { useProfile, useUpdateProfile } from '../common/hooks/useProfile';
 import { DepthSheet } from './ui/DepthSheet';
 
 export function TargetSheet({ onClose }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getSoilOutlook } from '../../domain/today/soilTemperature';
-import { useFormatters } from '../shared/hooks/useFormatters';
+import { useFormatters } from '../common/hooks/useFormatters';
 import { usePlanContext } from '../treatments/hooks/usePlanContext';
 import { CardList, ListRow, Text } from '../ui';
 import { useDayName } from './hooks/useDayName';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useIsPremium } from '../../components/shared/hooks/useQuota';
+import { useIsPremium } from '../../components/common/hooks/useQuota';
 import { Banner, Button, Chip, Row, SectionLabel, Sheet, Text } from '../../components/ui';
 import { useServices, useStores } from '../../stores/AppContext';
 import { BILLING_SCENARIOS } from '../FakeBilling';

@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useServices } from '../../../stores/AppContext';
-import { useIsOnline } from '../../shared/hooks/useEnvironment';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useQuota } from '../../shared/hooks/useQuota';
+import { useIsOnline } from '../../common/hooks/useEnvironment';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useQuota } from '../../common/hooks/useQuota';
 import { useDraft } from './useDraft';
 import { useReply } from './useReply';
 

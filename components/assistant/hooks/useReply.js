@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { parseMarkdown } from '../../../domain/assistant/markdown';
 import { getChatContext } from '../../../domain/assistant/message';
 import { useServices, useStores } from '../../../stores/AppContext';
-import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
-import { useQuota } from '../../shared/hooks/useQuota';
+import { useHerbicideDetector } from '../../common/hooks/useHerbicideDetector';
+import { useQuota } from '../../common/hooks/useQuota';
 
 // Stop takes the position of Send, so the second press of a double tap lands on it.
 const DOUBLE_TAP_INTERVAL_MS = 400;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { listSuggestionIds } from '../../../domain/assistant/suggestions';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useProfile } from '../../common/hooks/useProfile';
 
 /** Returns `[{ id, text }]` for the user's lawn this month. */
 export function useSuggestions() {

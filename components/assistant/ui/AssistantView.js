@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '../../../styles/tokens';
-import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
-import { QuotaTag } from '../../shared/ui/QuotaTag';
+import { PhotoSourceSheet } from '../../common/ui/PhotoSourceSheet';
+import { QuotaTag } from '../../common/ui/QuotaTag';
 import { Banner, IconButton, Screen, ScreenHeader, Text } from '../../ui';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';

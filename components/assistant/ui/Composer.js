@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../../domain/assistant/message';
 import { createStylesHook } from '../../../styles/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { ErrorText, IconButton, TextInput } from '../../ui';
 import { AttachmentPreview } from './AttachmentPreview';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
 import { useScanTitle } from '../../scan/hooks/useScanTitle';
-import { StoredPhoto } from '../../shared/ui/StoredPhoto';
+import { StoredPhoto } from '../../common/ui/StoredPhoto';
 import { Icon, Text } from '../../ui';
 
 export const QuestionBubble = memo(function QuestionBubble({ question }) {

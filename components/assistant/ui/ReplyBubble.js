@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { HerbicideWarning } from '../../shared/ui/HerbicideWarning';
+import { HerbicideWarning } from '../../common/ui/HerbicideWarning';
 import { Text } from '../../ui';
 import { MarkdownText } from './MarkdownText';
 import { TypingIndicator } from './TypingIndicator';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../styles/tokens';
-import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
+import { useApiErrorMessage } from '../../common/hooks/useApiErrorMessage';
 import { Button, ErrorText, Text } from '../../ui';
 
 /** Follows an unanswered question. `errorCode` is null after Stop or a restart. */

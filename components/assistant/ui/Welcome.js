@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SCANNER_COLORS, SPACING } from '../../../styles/tokens';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useProfile } from '../../shared/hooks/useProfile';
-import { useSpeciesNames } from '../../shared/hooks/useSpeciesNames';
-import { Disclaimer } from '../../shared/ui/Disclaimer';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useProfile } from '../../common/hooks/useProfile';
+import { useSpeciesNames } from '../../common/hooks/useSpeciesNames';
+import { Disclaimer } from '../../common/ui/Disclaimer';
 import {
   CardList,
   Icon,

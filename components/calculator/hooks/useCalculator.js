@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { calculateApplication, getDefaultTarget } from '../../../domain/fertilizer/application';
 import { getGramsPerSizeUnit, parseBagForm } from '../../../domain/fertilizer/bag';
 import { useAppStore } from '../../../stores/AppContext';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useNumberParser } from '../../shared/hooks/useNumberParser';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useNumberParser } from '../../common/hooks/useNumberParser';
+import { useProfile } from '../../common/hooks/useProfile';
 
 const EMPTY_FORM = { n: '', p: '', k: '', size: '', isSlowRelease: false };
 

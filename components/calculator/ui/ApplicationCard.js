@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Icon, Row, Text } from '../../ui';
 
 function Amounts({ totalGrams, gramsPerM2, bagCount, leftOverGrams }) {

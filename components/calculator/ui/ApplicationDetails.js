@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NUTRIENT_PRODUCT_IDS } from '../../../domain/soil/amendments';
 import { NUTRIENTS } from '../../../domain/soil/nutrients';
 import { SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Banner, CardList, ListRow, SectionLabel, Text } from '../../ui';
 
 export function ApplicationDetails({ limitingNutrient, suppliedGramsPerM2 }) {

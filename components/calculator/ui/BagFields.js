@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NUTRIENTS } from '../../../domain/soil/nutrients';
 import { useTheme } from '../../../styles/theme';
 import { SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { NUTRIENT_SYMBOLS } from '../../soil/chemicalNames';
 import { CardList, ErrorText, SwitchRow, Text, TextField, useFontScale } from '../../ui';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useOverlays } from '../../common/hooks/useOverlays';
 
 /** Returns `{ confirmDeletion, deleteScan }`. `confirmDeletion` resolves to the user's answer. */
 export function useDeleteScan() {

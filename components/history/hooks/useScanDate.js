@@ -1,5 +1,5 @@
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
 
 /** Returns a function that gives the day of a scan, such as "Today" or "6 April". */
 export function useScanDate() {

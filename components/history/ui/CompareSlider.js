@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { FLOATING_SHADOW, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/tokens';
-import { StoredPhoto } from '../../shared/ui/StoredPhoto';
+import { StoredPhoto } from '../../common/ui/StoredPhoto';
 import { Icon, Text } from '../../ui';
 import { useScanDate } from '../hooks/useScanDate';
 

@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../../styles/tokens';
 import { useScanTitle } from '../../scan/hooks/useScanTitle';
-import { StoredPhoto } from '../../shared/ui/StoredPhoto';
+import { StoredPhoto } from '../../common/ui/StoredPhoto';
 import { SectionLabel, SelectionMark, Text, Touchable } from '../../ui';
 import { useScanDate } from '../hooks/useScanDate';
 

@@ -1,7 +1,7 @@
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useProfile } from '../../shared/hooks/useProfile';
-import { useQuota } from '../../shared/hooks/useQuota';
-import { useSpeciesNames } from '../../shared/hooks/useSpeciesNames';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useProfile } from '../../common/hooks/useProfile';
+import { useQuota } from '../../common/hooks/useQuota';
+import { useSpeciesNames } from '../../common/hooks/useSpeciesNames';
 import { useWateringWeek } from '../../watering/hooks/useWateringWeek';
 import { useHeadline } from './useHeadline';
 

@@ -3,7 +3,7 @@ import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../../../styles/theme';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Text } from '../../ui';
 
 const SIZE = 64;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { LEVEL_AMOUNTS_MM } from '../../../domain/watering/waterLog';
 import { SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { CardList, ListRow, Text } from '../../ui';
 import { useAdviceText } from '../../watering/hooks/useAdviceText';
 import { ProgressRing } from './ProgressRing';

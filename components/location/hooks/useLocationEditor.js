@@ -1,7 +1,7 @@
 import { suggestClimateZone } from '../../../domain/climate/climateZone';
 import { getLocationFields } from '../../../domain/profile';
 import { useServices } from '../../../stores/AppContext';
-import { useProfile, useUpdateProfile } from '../../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../../common/hooks/useProfile';
 
 /** Stores the lawn's location, then calls `onSaved({ needsClimateCheck })`. */
 export function useLocationEditor(onSaved) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useProfile } from '../../common/hooks/useProfile';
 
 /** The text that names the lawn's location, or null if it has none. */
 export function useLocationLabel() {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../stores/AppContext';
-import { useIsOnline } from '../../shared/hooks/useEnvironment';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useIsOnline } from '../../common/hooks/useEnvironment';
+import { useProfile } from '../../common/hooks/useProfile';
 
 const DEBOUNCE_MS = 300;
 const MIN_QUERY_LENGTH = 2;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../../styles/tokens';
 import { CREDITS } from '../../settings/credits';
-import { useOpenLink } from '../../shared/hooks/useOpenLink';
+import { useOpenLink } from '../../common/hooks/useOpenLink';
 import { Icon, Text, Touchable } from '../../ui';
 
 export function LocationCredit() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
+import { useApiErrorMessage } from '../../common/hooks/useApiErrorMessage';
 import { Banner, Card, CardList, Icon, ListRow, Skeleton } from '../../ui';
 
 export function LocationResults({ result, onSelect, onRetry }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING, TOOLBAR_HEIGHT } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { IconButton, ProgressBar, Text } from '../../ui';
 import { STEPS } from '../steps';
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../../stores/AppContext';
-import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
-import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
-import { useIsOnline } from '../../shared/hooks/useEnvironment';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useIsPremium } from '../../shared/hooks/useQuota';
+import { useApiErrorMessage } from '../../common/hooks/useApiErrorMessage';
+import { useDiscardGuard } from '../../common/hooks/useDiscardGuard';
+import { useIsOnline } from '../../common/hooks/useEnvironment';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useIsPremium } from '../../common/hooks/useQuota';
 import { usePlanInput } from './usePlanInput';
 import { usePlanRequest } from './usePlanRequest';
 

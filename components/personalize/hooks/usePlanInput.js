@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listPlanScans, MAX_PLAN_NOTES_LENGTH } from '../../../domain/treatments/personalizedTasks';
 import { useAppStore } from '../../../stores/AppContext';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { usePlanPhotos } from './usePlanPhotos';
 
 /** The notes, photos and scans for a personalized plan. */

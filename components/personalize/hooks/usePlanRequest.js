@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { createPersonalizedTasks } from '../../../domain/treatments/personalizedTasks';
 import { useServices, useStores } from '../../../stores/AppContext';
-import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useHerbicideDetector } from '../../common/hooks/useHerbicideDetector';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile } from '../../common/hooks/useProfile';
 
 const IDLE_REQUEST = { status: 'idle' };
 

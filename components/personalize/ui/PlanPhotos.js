@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { MAX_PLAN_PHOTO_COUNT } from '../../../domain/treatments/personalizedTasks';
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { PhotoSourceSheet } from '../../common/ui/PhotoSourceSheet';
 import { Icon, IconButton, Text, Touchable } from '../../ui';
 
 export function PlanPhotos({ photoUris, onAddPhoto, onRemovePhoto }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Disclaimer } from '../../shared/ui/Disclaimer';
+import { Disclaimer } from '../../common/ui/Disclaimer';
 import { useProposalSelection } from '../../treatments/hooks/useProposalSelection';
 import { AcceptButton } from '../../treatments/ui/AcceptButton';
 import { ProposalList } from '../../treatments/ui/ProposalList';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getRequestLimitResetTime } from '../../../domain/premium/requestLimit';
 import { SPACING } from '../../../styles/tokens';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Banner, Text } from '../../ui';
 
 /** `reason` is `scans`, `messages`, `personalize`, `upgrade` or `dailyLimit` (the server's 429). */

@@ -3,10 +3,10 @@ import { Keyboard } from 'react-native';
 
 import { AREA_RANGES } from '../../../domain/profile';
 import { convertAreaToDisplay, convertAreaToMetric } from '../../../domain/units';
-import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useNumberParser } from '../../shared/hooks/useNumberParser';
-import { useProfile, useUpdateProfile } from '../../shared/hooks/useProfile';
+import { useDiscardGuard } from '../../common/hooks/useDiscardGuard';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useNumberParser } from '../../common/hooks/useNumberParser';
+import { useProfile, useUpdateProfile } from '../../common/hooks/useProfile';
 
 /** The area field's state. Leaving with unsaved text asks first. */
 export function useAreaForm(onSaved) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { findLanguage } from '../../../services/i18n/languages';
 import { useStores } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile, useUpdateProfile } from '../../shared/hooks/useProfile';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile, useUpdateProfile } from '../../common/hooks/useProfile';
 
 const isRightToLeft = (language) => Boolean(findLanguage(language).isRightToLeft);
 

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../stores/AppContext';
 import { useAskAssistant } from '../../assistant/hooks/useAskAssistant';
-import { useIsOnline } from '../../shared/hooks/useEnvironment';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useIsOnline } from '../../common/hooks/useEnvironment';
+import { useOverlays } from '../../common/hooks/useOverlays';
 import { useCrop } from './useCrop';
 import { usePreparedPhoto } from './usePreparedPhoto';
 import { useScanQuotaGuard } from './useScanQuotaGuard';

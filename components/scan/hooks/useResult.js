@@ -6,8 +6,8 @@ import { chooseAlternative } from '../../../domain/scan/alternatives';
 import { useAppStore, useServices } from '../../../stores/AppContext';
 import { useAskAssistant } from '../../assistant/hooks/useAskAssistant';
 import { useDeleteScan } from '../../history/hooks/useDeleteScan';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile } from '../../common/hooks/useProfile';
 import { useScanAdvice } from './useScanAdvice';
 
 /** A scan that was already saved when it was opened is read-only. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { getWeedGuidanceIds, listGrassTipIds } from '../../../domain/scan/guidance';
-import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useHerbicideDetector } from '../../common/hooks/useHerbicideDetector';
+import { useProfile } from '../../common/hooks/useProfile';
 
 /**
  * Returns a scan's `result` as the user should read it. The catalog's guidance stands in where the

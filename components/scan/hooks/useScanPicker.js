@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useIsOnline } from '../../shared/hooks/useEnvironment';
-import { useQuota } from '../../shared/hooks/useQuota';
+import { useIsOnline } from '../../common/hooks/useEnvironment';
+import { useQuota } from '../../common/hooks/useQuota';
 import { useScanQuotaGuard } from './useScanQuotaGuard';
 
 export function useScanPicker() {

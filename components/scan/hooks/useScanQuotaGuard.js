@@ -1,5 +1,5 @@
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useQuota } from '../../shared/hooks/useQuota';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useQuota } from '../../common/hooks/useQuota';
 
 /** Returns a function that runs `action` now if a scan is left, and otherwise after a purchase. */
 export function useScanQuotaGuard() {

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { createScan } from '../../../domain/scan/scan';
 import { useServices, useStores } from '../../../stores/AppContext';
-import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
-import { useProfile } from '../../shared/hooks/useProfile';
-import { useQuota } from '../../shared/hooks/useQuota';
+import { useHerbicideDetector } from '../../common/hooks/useHerbicideDetector';
+import { useProfile } from '../../common/hooks/useProfile';
+import { useQuota } from '../../common/hooks/useQuota';
 
 function throwScanError(code, cause) {
   throw Object.assign(new Error(`Scan failed with code ${code}.`, { cause }), { code });

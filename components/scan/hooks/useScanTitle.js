@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { sortIssuesBySeverity } from '../../../domain/scan/scan';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { useSpeciesTitle } from './useSpeciesTitle';
 
 /** Returns a function that names a scan's finding, such as "Dandelion" or "Soil pH 5.6". */

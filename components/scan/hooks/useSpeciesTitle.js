@@ -1,5 +1,5 @@
 import { findGrass, findWeed } from '../../../domain/catalog';
-import { useSpeciesNames } from '../../shared/hooks/useSpeciesNames';
+import { useSpeciesNames } from '../../common/hooks/useSpeciesNames';
 
 /**
  * Returns a function that names a `grass` or `weed` in the user's language. A species that this

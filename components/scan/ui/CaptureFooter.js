@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/tokens';
-import { useApiErrorMessage } from '../../shared/hooks/useApiErrorMessage';
+import { useApiErrorMessage } from '../../common/hooks/useApiErrorMessage';
 import { Banner, Button, PinnedNotice, Text, useAnnouncement } from '../../ui';
 import { OfflineBanner } from './OfflineBanner';
 

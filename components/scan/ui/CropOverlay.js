@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CORNER_EDGES, getCropBox, moveCropHandle } from '../../../domain/scan/crop';
 import { useTheme } from '../../../styles/theme';
 import { MIN_TARGET_SIZE } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { CropFrame } from './CropFrame';
 import { CropHandle } from './CropHandle';
 import { ScanSweep } from './ScanSweep';

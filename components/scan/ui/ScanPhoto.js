@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SCANNER_COLORS } from '../../../styles/tokens';
-import { StoredPhoto } from '../../shared/ui/StoredPhoto';
+import { StoredPhoto } from '../../common/ui/StoredPhoto';
 import { ScannerIllustration } from '../../ui';
 
 /** A scan's photo at `style`'s size, or the scanner's illustration for typed values. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCAN_TYPES } from '../../../domain/scan/scan';
 import { SPACING } from '../../../styles/tokens';
-import { QuotaTag } from '../../shared/ui/QuotaTag';
+import { QuotaTag } from '../../common/ui/QuotaTag';
 import { CardList, ListRow, Screen, ScreenHeader } from '../../ui';
 import { OfflineBanner } from './OfflineBanner';
 import { ScannerTile } from './ScannerTile';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SCANNER_COLORS, SPACING } from '../../../styles/tokens';
-import { PhotoSourceSheet } from '../../shared/ui/PhotoSourceSheet';
+import { PhotoSourceSheet } from '../../common/ui/PhotoSourceSheet';
 import { Icon, ScannerIllustration, Text, useIsTextLarge } from '../../ui';
 
 /** Says what to photograph for this scanner, and offers the camera and the library. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { listActiveTasks } from '../../../domain/schedule/herbicideTasks';
 import { useAppStore } from '../../../stores/AppContext';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useProfile } from '../../common/hooks/useProfile';
 
 /** The stored tasks, less those that `avoidHerbicides` hides. */
 export function useActiveTasks() {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { listAgenda } from '../../../domain/today/agenda';
 import { isLawnDormant } from '../../../domain/watering/dormancy';
-import { useNow } from '../../shared/hooks/useEnvironment';
+import { useNow } from '../../common/hooks/useEnvironment';
 import { usePlanContext } from '../../treatments/hooks/usePlanContext';
 import { useForecast } from '../../weather/hooks/useForecast';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { parseDayKey } from '../../../domain/dates';
 import { isRoutineTask } from '../../../domain/schedule/rules';
 import { hasFullMonthWindow } from '../../../domain/schedule/task';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
 
 /** Returns a function from an occurrence to the text of its due window or completion day. */
 export function useDueText() {

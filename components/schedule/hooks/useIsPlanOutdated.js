@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { isPlanOutdated } from '../../../domain/schedule/plan';
 import { useAppStore } from '../../../stores/AppContext';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useProfile } from '../../common/hooks/useProfile';
 
 export function useIsPlanOutdated() {
   const profile = useProfile();

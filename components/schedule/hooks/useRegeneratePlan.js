@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile } from '../../common/hooks/useProfile';
 
 export function useRegeneratePlan() {
   const { t } = useTranslation();

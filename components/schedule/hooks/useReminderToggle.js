@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useServices, useStores } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useOverlays } from '../../common/hooks/useOverlays';
 
 /**
  * The switch for all task reminders. `isEnabled` needs both the preference and the system's

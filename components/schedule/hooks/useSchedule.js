@@ -7,9 +7,9 @@ import { getGrowthPhase, getTypicalGrowth } from '../../../domain/schedule/growt
 import { getMonthOfDay } from '../../../domain/schedule/months';
 import { groupByCategory, listMonthOccurrences } from '../../../domain/schedule/occurrences';
 import { isUnknownWarmZoneGrass } from '../../../domain/schedule/substitutions';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile } from '../../common/hooks/useProfile';
 import { useActiveTasks } from './useActiveTasks';
 import { useRegeneratePlan } from './useRegeneratePlan';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices, useStores } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useOverlays } from '../../common/hooks/useOverlays';
 
 export function useTaskActions() {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ import {
   taskFormSchema,
 } from '../../../domain/schedule/taskForm';
 import { useStores } from '../../../stores/AppContext';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useOverlays } from '../../common/hooks/useOverlays';
 import { useReminderToggle } from './useReminderToggle';
 import { useTaskText } from './useTaskText';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { COMPOST_DEPTH_MM, MAX_THATCH_DEPTH_MM } from '../../../domain/schedule/amounts';
 import { PH_PRODUCT_IDS } from '../../../domain/soil/amendments';
 import { useSpeciesTitle } from '../../scan/hooks/useSpeciesTitle';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useProfile } from '../../common/hooks/useProfile';
 import { RULE_TEXT_IDS } from '../ruleTextIds';
 
 const SOIL_DEPENDENT_STEP_IDS = ['water', 'aerate'];

@@ -7,8 +7,8 @@ import { suggestDueDate } from '../../../domain/schedule/taskForm';
 import { useServices } from '../../../stores/AppContext';
 import { useTheme } from '../../../styles/theme';
 import { SPACING } from '../../../styles/tokens';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { IconButton, ListRow } from '../../ui';
 
 // Android's picker is a dialog with its own Cancel; elsewhere it is a calendar inside the form.

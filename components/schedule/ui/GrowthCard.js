@@ -5,7 +5,7 @@ import { MONTHS } from '../../../domain/schedule/months';
 import { createStylesHook } from '../../../styles/theme';
 import { SPACING } from '../../../styles/tokens';
 import { PersonalizeChip } from '../../personalize/PersonalizeChip';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Card, Row, Text } from '../../ui';
 
 const MIN_BAR_HEIGHT = 5;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MONTHS } from '../../../domain/schedule/months';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { ChipScroller } from './ChipScroller';
 
 export function MonthChips({ month, ...props }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useProfile } from '../../shared/hooks/useProfile';
-import { HerbicideWarning } from '../../shared/ui/HerbicideWarning';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useProfile } from '../../common/hooks/useProfile';
+import { HerbicideWarning } from '../../common/ui/HerbicideWarning';
 import { ConflictNotice } from '../../treatments/ConflictNotice';
 import { Button, CardList, ListRow, Row, SwitchRow } from '../../ui';
 import { BestDayNote } from '../../weather/BestDayNote';

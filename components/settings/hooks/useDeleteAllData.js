@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { syncReminders } from '../../../services/notifications/syncReminders';
 import { useRestartApp, useServices, useStores } from '../../../stores/AppContext';
-import { useOverlays } from '../../shared/hooks/useOverlays';
+import { useOverlays } from '../../common/hooks/useOverlays';
 
 // A subscriber stays one even while the store is unreachable.
 const KEPT_DOCUMENT_NAMES = ['entitlement'];

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { findLanguage } from '../../../services/i18n/languages';
 import { useLocationLabel } from '../../location/hooks/useLocationLabel';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useProfile } from '../../shared/hooks/useProfile';
-import { useSpeciesNames } from '../../shared/hooks/useSpeciesNames';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useProfile } from '../../common/hooks/useProfile';
+import { useSpeciesNames } from '../../common/hooks/useSpeciesNames';
 
 /** Each profile field's value as text. */
 export function useProfileSummary() {

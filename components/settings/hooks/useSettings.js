@@ -1,7 +1,7 @@
 import { useAppStore } from '../../../stores/AppContext';
 import { useIsPlanOutdated } from '../../schedule/hooks/useIsPlanOutdated';
 import { useReminderToggle } from '../../schedule/hooks/useReminderToggle';
-import { useProfile, useUpdateProfile } from '../../shared/hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../../common/hooks/useProfile';
 import { useDeleteAllData } from './useDeleteAllData';
 import { useProfileSummary } from './useProfileSummary';
 

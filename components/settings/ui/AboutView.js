@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { Disclaimer } from '../../shared/ui/Disclaimer';
+import { Disclaimer } from '../../common/ui/Disclaimer';
 import { CardList, ListRow, Screen, ScreenHeader, SectionLabel, Text } from '../../ui';
 import { CREDITS } from '../credits';
 import { CreditRow } from './CreditRow';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { createScan } from '../../../domain/scan/scan';
 import { EMPTY_SOIL_RESULT } from '../../../domain/soil/soilForm';
 import { useStores } from '../../../stores/AppContext';
-import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
-import { useHerbicideDetector } from '../../shared/hooks/useHerbicideDetector';
+import { useDiscardGuard } from '../../common/hooks/useDiscardGuard';
+import { useHerbicideDetector } from '../../common/hooks/useHerbicideDetector';
 import { useSoilForm } from './useSoilForm';
 
 export function useSoilEntry() {

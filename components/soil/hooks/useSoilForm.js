@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { applySoilDraft, createSoilDraft, SOIL_FIELDS } from '../../../domain/soil/soilForm';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useNumberParser } from '../../shared/hooks/useNumberParser';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useNumberParser } from '../../common/hooks/useNumberParser';
 
 /** Edits the values of a soil `result`. A field that is not touched keeps its stored value. */
 export function useSoilForm(result) {

@@ -1,6 +1,6 @@
 import { NUTRIENTS, rateNutrient } from '../../../domain/soil/nutrients';
 import { assessPh } from '../../../domain/soil/ph';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useProfile } from '../../common/hooks/useProfile';
 import { useScanSteps } from '../../treatments/hooks/useScanSteps';
 
 /** Interprets a soil scan for the user's lawn. */

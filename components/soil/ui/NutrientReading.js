@@ -5,7 +5,7 @@ import { NUTRIENT_LEVELS } from '../../../domain/soil/nutrients';
 import { isNumericValue } from '../../../domain/soil/soilForm';
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Text } from '../../ui';
 import { EditableValue } from './EditableValue';
 

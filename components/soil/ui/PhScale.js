@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PH_RANGE } from '../../../domain/soil/ph';
 import { createStylesHook } from '../../../styles/theme';
 import { PH_BAND_COLORS, RADIUS, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Text } from '../../ui';
 
 const MARKER_SIZE = 18;

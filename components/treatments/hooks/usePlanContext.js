@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useActiveTasks } from '../../schedule/hooks/useActiveTasks';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useProfile } from '../../common/hooks/useProfile';
 
 /** The `{ tasks, profile, today }` that the rules in domain/treatments and domain/today take. */
 export function usePlanContext() {

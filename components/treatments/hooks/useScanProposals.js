@@ -1,8 +1,8 @@
 import { isExcludedHerbicideTask } from '../../../domain/schedule/herbicideTasks';
 import { createScanTask } from '../../../domain/treatments/scanTasks';
 import { useScanAdvice } from '../../scan/hooks/useScanAdvice';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useProfile } from '../../common/hooks/useProfile';
 import { useScanSteps } from './useScanSteps';
 
 /** Returns the tasks that follow from `scan`. */

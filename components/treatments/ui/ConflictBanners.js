@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTaskText } from '../../schedule/hooks/useTaskText';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Banner } from '../../ui';
 
 export function ConflictBanners({ conflicts }) {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../styles/tokens';
 import { CATEGORY_BADGES } from '../../schedule/categoryBadges';
 import { useTaskText } from '../../schedule/hooks/useTaskText';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { HerbicideWarning } from '../../shared/ui/HerbicideWarning';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { HerbicideWarning } from '../../common/ui/HerbicideWarning';
 import { CardList, OptionRow, Text } from '../../ui';
 import { ConflictBanners } from './ConflictBanners';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 
 /** Returns a function that words a result of getWateringAdvice as `{ title, reason }`. */
 export function useAdviceText() {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { parseDayKey } from '../../../domain/dates';
 import { listOtherWeeks, listWeekDays } from '../../../domain/watering/week';
 import { useAppStore, useServices } from '../../../stores/AppContext';
-import { useTodayKey } from '../../shared/hooks/useEnvironment';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useTodayKey } from '../../common/hooks/useEnvironment';
+import { useFormatters } from '../../common/hooks/useFormatters';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile } from '../../common/hooks/useProfile';
 import { useForecast } from '../../weather/hooks/useForecast';
 import { useWateringWeek } from './useWateringWeek';
 

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { getWateringAdvice } from '../../../domain/watering/advice';
 import { calculateProgress, listWeekLogs } from '../../../domain/watering/week';
 import { useAppStore } from '../../../stores/AppContext';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useProfile } from '../../common/hooks/useProfile';
 import { useForecast } from '../../weather/hooks/useForecast';
 
 export function useWateringWeek() {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNumberParser } from '../../shared/hooks/useNumberParser';
-import { useOverlays } from '../../shared/hooks/useOverlays';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useNumberParser } from '../../common/hooks/useNumberParser';
+import { useOverlays } from '../../common/hooks/useOverlays';
+import { useProfile } from '../../common/hooks/useProfile';
 import { Button, Sheet, TextField } from '../../ui';
 
 /**

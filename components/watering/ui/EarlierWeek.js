@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { sumLoggedMm } from '../../../domain/watering/waterLog';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { CardList, Icon, ListRow, Row, Text } from '../../ui';
 import { LogRow } from './LogRow';
 

@@ -5,7 +5,7 @@ import { calculateSprinklerMinutes } from '../../../domain/watering/sprinkler';
 import { LEVEL_AMOUNTS_MM, WATER_LEVELS } from '../../../domain/watering/waterLog';
 import { createStylesHook } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Icon, Text, Touchable } from '../../ui';
 
 const DROP_COUNTS = { light: 1, medium: 2, deep: 3 };

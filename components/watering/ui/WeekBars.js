@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { LEVEL_AMOUNTS_MM } from '../../../domain/watering/waterLog';
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Text } from '../../ui';
 
 const MAX_BAR_HEIGHT = 60;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../../styles/theme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Card, ProgressBar, Row, Text } from '../../ui';
 import { WeekBars } from './WeekBars';
 

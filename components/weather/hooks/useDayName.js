@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { addDaysToDayKey } from '../../../domain/dates';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 
 /** Returns a function that names a day of the coming week: "Today", "Tomorrow" or its weekday. */
 export function useDayName() {

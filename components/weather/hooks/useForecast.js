@@ -7,8 +7,8 @@ import {
   readForecast,
 } from '../../../domain/weather/forecast';
 import { useAppStore } from '../../../stores/AppContext';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useProfile } from '../../shared/hooks/useProfile';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useProfile } from '../../common/hooks/useProfile';
 
 export function useForecastCell() {
   const { lat, lon } = useProfile();

@@ -1,6 +1,6 @@
 import { isSameCell } from '../../../domain/weather/forecast';
 import { useAppStore } from '../../../stores/AppContext';
-import { useIsOnline } from '../../shared/hooks/useEnvironment';
+import { useIsOnline } from '../../common/hooks/useEnvironment';
 import { useForecast, useForecastCell } from './useForecast';
 
 /** `status` says why there is no newer forecast, and is `loading` when nothing prevents one. */

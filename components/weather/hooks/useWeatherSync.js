@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useStores } from '../../../stores/AppContext';
-import { useIsOnline, useNow } from '../../shared/hooks/useEnvironment';
+import { useIsOnline, useNow } from '../../common/hooks/useEnvironment';
 import { useForecastCell } from './useForecast';
 
 /** Keeps the cached forecast in step with the location, the clock and the network. */

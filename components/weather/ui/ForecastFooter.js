@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../../styles/tokens';
 import { CREDITS } from '../../settings/credits';
-import { useNow } from '../../shared/hooks/useEnvironment';
-import { useOpenLink } from '../../shared/hooks/useOpenLink';
+import { useNow } from '../../common/hooks/useEnvironment';
+import { useOpenLink } from '../../common/hooks/useOpenLink';
 import { Tag, Text, Touchable } from '../../ui';
 
 function getAge(minuteCount) {

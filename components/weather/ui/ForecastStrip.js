@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { hasFrost, hasHeat } from '../../../domain/weather/warnings';
 import { SPACING } from '../../../styles/tokens';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Icon, Text } from '../../ui';
 
 const SUMMARY_ICONS = {

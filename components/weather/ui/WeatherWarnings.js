@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DRY_WEEK_MM, listWarnings } from '../../../domain/weather/warnings';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useFormatters } from '../../common/hooks/useFormatters';
 import { Banner } from '../../ui';
 import { useDayName } from '../hooks/useDayName';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../../styles/tokens';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useFormatters } from '../../../common/hooks/useFormatters';
 import { Card, CardList, IconBadge, ListRow, SectionHeader, Text, useFontScale } from '../../../ui';
 import { GrassTypeAction } from '../../GrassTypeAction';
 import { AdviceList } from './AdviceList';

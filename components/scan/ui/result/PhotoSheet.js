@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../../../styles/theme';
 import { RADIUS } from '../../../../styles/tokens';
-import { StoredPhoto } from '../../../shared/ui/StoredPhoto';
+import { StoredPhoto } from '../../../common/ui/StoredPhoto';
 import { Sheet } from '../../../ui';
 
 const WINDOW_HEIGHT_RATIO = 0.68;

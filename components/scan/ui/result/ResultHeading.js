@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isScanUncertain, isSpeciesChosenByUser } from '../../../../domain/scan/scan';
 import { SPACING } from '../../../../styles/tokens';
 import { useScanDate } from '../../../history/hooks/useScanDate';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useFormatters } from '../../../common/hooks/useFormatters';
 import { Row, Tag, Text } from '../../../ui';
 import { useScanTitle } from '../../hooks/useScanTitle';
 

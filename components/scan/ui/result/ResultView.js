@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isScanUncertain } from '../../../../domain/scan/scan';
 import { RADIUS } from '../../../../styles/tokens';
-import { Disclaimer } from '../../../shared/ui/Disclaimer';
-import { HerbicideWarning } from '../../../shared/ui/HerbicideWarning';
+import { Disclaimer } from '../../../common/ui/Disclaimer';
+import { HerbicideWarning } from '../../../common/ui/HerbicideWarning';
 import { SoilResultSection } from '../../../soil/SoilResultSection';
 import { AddToScheduleButton } from '../../../treatments/AddToScheduleButton';
 import { Banner, HeroScreen, IconButton } from '../../../ui';
