@@ -8,27 +8,27 @@ const imperial = createQuantityFormatters({ t, locale: 'en-US', unitSystem: 'imp
 const dates = createDateFormatters({ t, locale: 'en-GB' });
 
 it.each([
-  [6, '0.25 in'],
-  [12, '0.5 in'],
-  [25, '1 in'],
+  [6, '0.25\u00a0in'],
+  [12, '0.5\u00a0in'],
+  [25, '1\u00a0in'],
 ])('shows %d mm of water as %s', (depthMm, expected) => {
   expect(imperial.formatDepth(depthMm)).toBe(expected);
 });
 
 it('shows a mowing height in quarter inches', () => {
-  expect(imperial.formatHeightRange({ min: 64, max: 89 })).toBe('2.5–3.5 in');
+  expect(imperial.formatHeightRange({ min: 64, max: 89 })).toBe('2.5–3.5\u00a0in');
 });
 
 it('shows a rate in pounds per 1,000 square feet', () => {
-  expect(imperial.formatRate(4.882)).toBe('1 lb per 1,000 sq ft');
+  expect(imperial.formatRate(4.882)).toBe('1\u00a0lb per 1,000 sq ft');
 });
 
 it('shows a mass over 1,000 g in kilograms', () => {
-  expect(metric.formatMass(57_600)).toBe('58 kg');
+  expect(metric.formatMass(57_600)).toBe('58\u00a0kg');
 });
 
 it('shows a mass under a pound in ounces', () => {
-  expect(imperial.formatMass(226.8)).toBe('8 oz');
+  expect(imperial.formatMass(226.8)).toBe('8\u00a0oz');
 });
 
 it('shows a temperature just below zero without a sign', () => {
@@ -50,8 +50,8 @@ it('adds the year to a date in another year', () => {
 });
 
 it.each([
-  [5_260, '12 lb', '24 lb'],
-  [162, '5.7 oz', '11.4 oz'],
+  [5_260, '12\u00a0lb', '24\u00a0lb'],
+  [162, '5.7\u00a0oz', '11.4\u00a0oz'],
 ])('shows %d g as %s and twice that as %s', (massGrams, expectedDose, expectedTotal) => {
   expect([imperial.formatMass(massGrams), imperial.formatMassMultiple(massGrams, 2)]).toEqual([
     expectedDose,
