@@ -2,7 +2,7 @@ import grasses from './generated/grasses.json';
 import weeds from './generated/weeds.json';
 
 export const GRASSES = grasses;
-export const WEEDS = weeds;
+const WEEDS = weeds;
 
 export function findGrass(grassId) {
   return GRASSES.find((grass) => grass.id === grassId);

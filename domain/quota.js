@@ -1,5 +1,5 @@
-export const FREE_DAILY_SCANS = 2;
-export const FREE_DAILY_MESSAGES = 3;
+const FREE_DAILY_SCANS = 2;
+const FREE_DAILY_MESSAGES = 3;
 
 /** Returns the stored counters if they belong to `dayKey`, and zeroed counters otherwise. */
 export function getUsageOnDay(usage, dayKey) {

@@ -3,7 +3,7 @@ import { openApp as openSeededApp } from '../support/app';
 
 const ANIMATION_DURATION_MS = 700;
 
-export const LANGUAGE = process.env.CAPTURE_LANGUAGE ?? 'en';
+const LANGUAGE = process.env.CAPTURE_LANGUAGE ?? 'en';
 
 /** Returns the app's text for a key in the captured language. */
 export const translate = createI18n(LANGUAGE).t;
